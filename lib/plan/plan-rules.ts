@@ -1,0 +1,51 @@
+import type { SongIndexEntry } from "@/lib/library/song-store";
+
+export const FREE_SONG_LIMIT = 3;
+export const FREE_ANALYSIS_LIMIT = 10;
+
+export type LimitedAction = "addFile" | "addVideo" | "reanalyze";
+export type PlanLimit = "songs" | "analyses";
+
+export type PlanUsage = {
+  isPro: boolean;
+  /** Excludes samples. */
+  songCount: number;
+  analysesUsed: number;
+};
+
+const LIMITS_BY_ACTION: Record<LimitedAction, PlanLimit[]> = {
+  addFile: ["songs", "analyses"],
+  addVideo: ["songs"],
+  reanalyze: ["analyses"],
+};
+
+/** Returns the free-plan limit that blocks `action`, or null if the action is allowed. */
+export function getBlockingLimit(
+  usage: PlanUsage,
+  action: LimitedAction,
+): PlanLimit | null {
+  if (usage.isPro) return null;
+  const isReached = {
+    songs: usage.songCount >= FREE_SONG_LIMIT,
+    analyses: usage.analysesUsed >= FREE_ANALYSIS_LIMIT,
+  };
+  return LIMITS_BY_ACTION[action].find((limit) => isReached[limit]) ?? null;
+}
+
+export function incrementAnalysesUsed(analysesUsed: number): number {
+  return Math.min(analysesUsed + 1, FREE_ANALYSIS_LIMIT);
+}
+
+export function getCountedSongIds(songIndex: SongIndexEntry[]): string[] {
+  return songIndex.filter(({ isSample }) => !isSample).map(({ id }) => id);
+}
+
+/** `songIndex` must be ordered with the most recently played song first. */
+export function getLockedSongIds(
+  songIndex: SongIndexEntry[],
+  isPro: boolean,
+): Set<string> {
+  return new Set(
+    isPro ? [] : getCountedSongIds(songIndex).slice(FREE_SONG_LIMIT),
+  );
+}
