@@ -1,0 +1,197 @@
+import type { MediaStatus } from "@/lib/services/media-player";
+
+import type { TimeRange } from "./playback-memory";
+
+/** A report that is further than this behind the previous one is a seek, not jitter. */
+const MAX_JITTER_MS = 250;
+/** Reports arrive late by a varying time, so one that lags is only partly believed. */
+const LAGGING_REPORT_WEIGHT = 0.2;
+/** The clock stops this long after the last report that advanced. */
+const MAX_EXTRAPOLATION_MS = 1500;
+/** After this long, a player that has not reached a seek's target is believed anyway. */
+const SEEK_TIMEOUT_MS = 2000;
+
+/**
+ * Turns a player's sparse and noisy reports into a continuous song time. It is immutable and
+ * small, so that a copy can be read on the UI thread.
+ *
+ * "Unwrapped" times are song times plus one loop length for each wrap, and so never step back.
+ */
+export type Clock = {
+  /** The song time at which the loaded source starts. */
+  sourceStartMs: number;
+  /** Whether the source is a clip of `loop` that the player repeats by itself. */
+  isRepeating: boolean;
+  loop: TimeRange | null;
+  wrapCount: number;
+  /** The song time of the last accepted report. */
+  reportedMs: number;
+  /** The player's unwrapped time at the wall time `anchoredAtMs`. */
+  anchorMs: number;
+  anchoredAtMs: number;
+  rate: number;
+  isRunning: boolean;
+  /** The latest unwrapped time that has been shown. */
+  floorMs: number;
+  /** The wall time that sound takes from the player to the ear. */
+  delayMs: number;
+  pendingSeek: { originMs: number; deadlineMs: number } | null;
+};
+
+export const INITIAL_CLOCK: Clock = {
+  sourceStartMs: 0,
+  isRepeating: false,
+  loop: null,
+  wrapCount: 0,
+  reportedMs: 0,
+  anchorMs: 0,
+  anchoredAtMs: 0,
+  rate: 1,
+  isRunning: false,
+  floorMs: 0,
+  delayMs: 0,
+  pendingSeek: null,
+};
+
+// A worklet captures the functions that it calls when it is defined, so callees come first.
+
+function getUnwrappedPlayerMs(clock: Clock, nowMs: number): number {
+  "worklet";
+  if (!clock.isRunning) return clock.anchorMs;
+  const elapsedMs = Math.min(nowMs - clock.anchoredAtMs, MAX_EXTRAPOLATION_MS);
+  return clock.anchorMs + elapsedMs * clock.rate;
+}
+
+function getUnwrappedHeardMs(clock: Clock, nowMs: number): number {
+  "worklet";
+  const playerMs = getUnwrappedPlayerMs(clock, nowMs);
+  return Math.max(clock.floorMs, playerMs - clock.delayMs * clock.rate);
+}
+
+function wrapIntoLoop({ loop }: Clock, unwrappedMs: number): number {
+  "worklet";
+  if (!loop || unwrappedMs < loop.endMs) return unwrappedMs;
+  const lengthMs = loop.endMs - loop.startMs;
+  return loop.startMs + ((unwrappedMs - loop.startMs) % lengthMs);
+}
+
+/** Returns the song time that the user hears at the wall time `nowMs`. */
+export function getHeardTimeMs(clock: Clock, nowMs: number): number {
+  "worklet";
+  return wrapIntoLoop(clock, getUnwrappedHeardMs(clock, nowMs));
+}
+
+/** Returns the song time that the player has reached, which leads the heard time by the delay. */
+export function getPlayerTimeMs(clock: Clock, nowMs: number): number {
+  return wrapIntoLoop(clock, getUnwrappedPlayerMs(clock, nowMs));
+}
+
+function getWrappedLengthMs({ loop }: Clock, wrapCount: number): number {
+  return loop ? wrapCount * (loop.endMs - loop.startMs) : 0;
+}
+
+/** Returns the wall time until the player reaches the loop's end; Infinity if it never will. */
+export function getTimeToLoopEndMs(clock: Clock, nowMs: number): number {
+  if (!clock.loop || !clock.isRunning) return Infinity;
+  const endMs = clock.loop.endMs + getWrappedLengthMs(clock, clock.wrapCount);
+  return (endMs - getUnwrappedPlayerMs(clock, nowMs)) / clock.rate;
+}
+
+/** Applies `changes` from `nowMs` on, without altering what was shown before. */
+export function updateClock(
+  clock: Clock,
+  nowMs: number,
+  changes: Partial<Clock>,
+): Clock {
+  return {
+    ...clock,
+    anchorMs: getUnwrappedPlayerMs(clock, nowMs),
+    anchoredAtMs: nowMs,
+    floorMs: getUnwrappedHeardMs(clock, nowMs),
+    ...changes,
+  };
+}
+
+/** Holds the clock at `timeMs` until the player reports that it advances from there. */
+export function seekClock(clock: Clock, nowMs: number, timeMs: number): Clock {
+  return {
+    ...clock,
+    wrapCount: 0,
+    reportedMs: timeMs,
+    anchorMs: timeMs,
+    floorMs: timeMs,
+    isRunning: false,
+    pendingSeek: {
+      originMs: clock.pendingSeek?.originMs ?? clock.reportedMs,
+      deadlineMs: nowMs + SEEK_TIMEOUT_MS,
+    },
+  };
+}
+
+/** Records a seek from the loop's end to its start. Sound that is still delayed plays out. */
+export function wrapClock(clock: Clock, nowMs: number, loop: TimeRange): Clock {
+  const wrapCount = clock.wrapCount + 1;
+  return {
+    ...seekClock(clock, nowMs, loop.startMs),
+    wrapCount,
+    anchorMs: loop.startMs + getWrappedLengthMs(clock, wrapCount),
+    floorMs: getUnwrappedHeardMs(clock, nowMs),
+  };
+}
+
+function isFromBeforeSeek(
+  clock: Clock,
+  nowMs: number,
+  timeMs: number,
+): boolean {
+  const { pendingSeek, reportedMs: targetMs } = clock;
+  return (
+    pendingSeek !== null &&
+    nowMs < pendingSeek.deadlineMs &&
+    Math.abs(timeMs - pendingSeek.originMs) < Math.abs(timeMs - targetMs)
+  );
+}
+
+/** A repeating player emits no event at its wrap: only the position steps back. */
+function isWrap({ isRepeating, loop }: Clock, stepMs: number): boolean {
+  return (
+    isRepeating && loop !== null && -stepMs > (loop.endMs - loop.startMs) / 2
+  );
+}
+
+export function applyStatus(
+  clock: Clock,
+  nowMs: number,
+  { state, positionMs, rate }: MediaStatus,
+): Clock {
+  const timeMs = clock.sourceStartMs + positionMs;
+  if (isFromBeforeSeek(clock, nowMs, timeMs)) return clock;
+
+  const stepMs = timeMs - clock.reportedMs;
+  const hasWrapped = isWrap(clock, stepMs);
+  if (!hasWrapped && stepMs < -MAX_JITTER_MS) {
+    // The user moved the position from the lock screen or the embedded player's controls.
+    return { ...seekClock(clock, nowMs, timeMs), rate, pendingSeek: null };
+  }
+
+  const hasAdvanced = hasWrapped || stepMs > 0;
+  if (state === "playing" && !hasAdvanced && rate === clock.rate) {
+    return clock.pendingSeek ? { ...clock, pendingSeek: null } : clock;
+  }
+
+  const wrapCount = clock.wrapCount + (hasWrapped ? 1 : 0);
+  const unwrappedMs = timeMs + getWrappedLengthMs(clock, wrapCount);
+  const lagMs = clock.isRunning
+    ? Math.max(0, getUnwrappedPlayerMs(clock, nowMs) - unwrappedMs)
+    : 0;
+  const isRunning = state === "playing" && (hasAdvanced || clock.isRunning);
+  return updateClock(clock, nowMs, {
+    wrapCount,
+    reportedMs: timeMs,
+    anchorMs:
+      unwrappedMs + (isRunning ? lagMs * (1 - LAGGING_REPORT_WEIGHT) : 0),
+    rate,
+    isRunning,
+    pendingSeek: null,
+  });
+}
