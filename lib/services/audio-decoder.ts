@@ -1,22 +1,15 @@
+/** Decoding waits for each callback's promise, and stops with its error if it rejects. */
 export type DecodeOptions = {
   signal: AbortSignal;
-  /** Receives the container's duration, which can be an estimate, no later than the second chunk. */
-  onDuration: (durationMs: number) => void;
-  /**
-   * Receives interleaved 44.1 kHz stereo samples in [-1, 1]. Decoding waits for the promise,
-   * and stops with its error if it rejects.
-   */
+  /** Receives the container's duration, which can be an estimate, before the second chunk. Not called if unknown. */
+  onDuration: (durationMs: number) => Promise<void>;
+  /** Receives interleaved 44.1 kHz stereo samples in [-1, 1]. */
   onChunk: (samples: Float32Array) => Promise<void>;
 };
 
-export type DecodeFailure = "unreadable" | "protected" | "noAudioTrack";
-
 export class DecodeError extends Error {
-  constructor(
-    readonly failure: DecodeFailure,
-    options?: ErrorOptions,
-  ) {
-    super(`decoding failed with failure=${failure}`, options);
+  constructor(cause: unknown) {
+    super("file has no decodable audio track", { cause });
     this.name = "DecodeError";
   }
 }

@@ -24,4 +24,6 @@ export interface FilePicker {
    * `FileTooLargeError` if it has more than `maxByteCount` bytes.
    */
   readText(uri: string, maxByteCount: number): Promise<string>;
+  /** Frees whatever the pick allocated. `file.uri` is unreadable afterwards. */
+  releaseFile(file: PickedFile): Promise<void>;
 }

@@ -31,7 +31,7 @@ export interface FileStore {
   ): Promise<void>;
   copyFile(source: StoredFile, destination: StoredFile): Promise<void>;
   moveFile(source: StoredFile, destination: StoredFile): Promise<void>;
-  /** Stores the content of a URI from `FilePicker`. The URI may be unreadable afterwards. */
+  /** Copies the content of a URI from `FilePicker`. */
   importFile(uri: string, destination: StoredFile): Promise<void>;
   /** Does nothing if the file does not exist. */
   removeFile(file: StoredFile): Promise<void>;
