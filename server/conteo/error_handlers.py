@@ -1,0 +1,47 @@
+"""Turns every failure into an `ErrorResponse`."""
+
+from http import HTTPStatus
+
+from fastapi import FastAPI
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from starlette.exceptions import HTTPException
+from starlette.requests import HTTPConnection
+
+from conteo.errors import ApiError, ErrorCode, ErrorResponse
+
+MAX_REPORTED_FIELD_COUNT = 5
+MAX_MESSAGE_LENGTH = 500
+CODES_BY_STATUS: dict[int, ErrorCode] = {
+    HTTPStatus.NOT_FOUND: ErrorCode.NOT_FOUND,
+    HTTPStatus.METHOD_NOT_ALLOWED: ErrorCode.METHOD_NOT_ALLOWED,
+    HTTPStatus.REQUEST_ENTITY_TOO_LARGE: ErrorCode.REQUEST_TOO_LARGE,
+}
+
+
+def create_error_response(error: ApiError) -> JSONResponse:
+    # A validation message can quote a JSON key, which may be long or hold a lone surrogate.
+    message = error.message[:MAX_MESSAGE_LENGTH].encode(errors="replace").decode()
+    body = ErrorResponse(error_code=error.code, message=message)
+    return JSONResponse(body.model_dump(by_alias=True), error.code.status, error.headers)
+
+
+def add_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(ApiError)
+    async def handle_api_error(_: HTTPConnection, error: ApiError) -> JSONResponse:
+        return create_error_response(error)
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_error(_: HTTPConnection, error: HTTPException) -> JSONResponse:
+        code = CODES_BY_STATUS.get(error.status_code, ErrorCode.INVALID_REQUEST)
+        return create_error_response(ApiError(code, error.detail, headers=error.headers))
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_invalid_request(
+        _: HTTPConnection, error: RequestValidationError
+    ) -> JSONResponse:
+        message = "; ".join(
+            f"{'.'.join(map(str, problem['loc']))}: {problem['msg']}"
+            for problem in error.errors()[:MAX_REPORTED_FIELD_COUNT]
+        )
+        return create_error_response(ApiError(ErrorCode.INVALID_REQUEST, message))

@@ -1,0 +1,3 @@
+from conteo.jobs import Job
+
+JOBS: list[Job] = []
