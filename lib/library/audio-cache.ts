@@ -1,0 +1,52 @@
+import { z } from "zod";
+
+import type { FileEntry, FileStore } from "@/lib/services/file-store";
+import { readRecord, writeRecord } from "@/lib/storage/records";
+
+import { areSongFilesReserved, getOwnerSongId } from "./song-files";
+
+/** The playback copies of about twelve 4-minute songs. */
+export const MAX_AUDIO_CACHE_BYTE_COUNT = 512 * 2 ** 20;
+
+/** The IDs of the songs in the cache, most recently used first. */
+const USAGE_ORDER_KEY = "audio-cache-order";
+const usageOrderSchema = z.array(z.string());
+
+function groupFilesBySong(files: FileEntry[]): Map<string, FileEntry[]> {
+  const filesBySongId = new Map<string, FileEntry[]>();
+  for (const file of files) {
+    const songId = getOwnerSongId(file.name);
+    filesBySongId.set(songId, [...(filesBySongId.get(songId) ?? []), file]);
+  }
+  return filesBySongId;
+}
+
+/**
+ * Marks `activeSongId` as the most recently used song, then evicts the least recently used
+ * songs until the cache fits `maxByteCount`. The active song stays even if it alone is larger.
+ */
+export async function trimAudioCache(
+  fileStore: FileStore,
+  activeSongId: string,
+  maxByteCount = MAX_AUDIO_CACHE_BYTE_COUNT,
+): Promise<void> {
+  const filesBySongId = groupFilesBySong(await fileStore.listFiles("cache"));
+  const savedOrder = readRecord(USAGE_ORDER_KEY, usageOrderSchema) ?? [];
+  const usageOrder = new Set([
+    activeSongId,
+    ...savedOrder.filter((songId) => filesBySongId.has(songId)),
+    ...filesBySongId.keys(),
+  ]);
+  writeRecord(USAGE_ORDER_KEY, [...usageOrder]);
+
+  let totalByteCount = 0;
+  for (const songId of usageOrder) {
+    const files = filesBySongId.get(songId) ?? [];
+    for (const file of files) totalByteCount += file.byteCount;
+    const isInUse = songId === activeSongId || areSongFilesReserved(songId);
+    if (isInUse || totalByteCount <= maxByteCount) continue;
+    for (const { name } of files) {
+      await fileStore.removeFile({ directory: "cache", name });
+    }
+  }
+}
