@@ -1,0 +1,73 @@
+import { atom } from "jotai";
+
+import type { Grid } from "@/lib/grid/grid";
+import { setMemo } from "@/lib/grid/memo-edits";
+import { replaceGrid } from "@/lib/grid/replace-grid";
+import { editLayoutAtom } from "@/lib/library/layout-history";
+import { getLayoutAtom, type SongLayout } from "@/lib/library/song-layout";
+import { memoizeByKey } from "@/lib/storage/record-atom";
+
+export type GridEdit = (grid: Grid) => Grid;
+
+/** Applies `edit` as one undo step, keeping memos and keyframes at their moments. */
+export const editGridAtom = atom(
+  null,
+  (_get, set, songId: string, edit: GridEdit) =>
+    set(editLayoutAtom, songId, (layout) =>
+      layout.grid ? replaceGrid(layout, edit(layout.grid)) : layout,
+    ),
+);
+
+export const editMemoAtom = atom(
+  null,
+  (_get, set, songId: string, beatIndex: number, text: string) =>
+    set(editLayoutAtom, songId, (layout) => {
+      const memos = setMemo(layout.memos, beatIndex, text);
+      return memos === layout.memos ? layout : { ...layout, memos };
+    }),
+);
+
+/** A control's setting, such as +20 ms of fine timing. `key` identifies the control. */
+type Adjustment = { key: string; value: number };
+
+type AppliedAdjustment = Adjustment & { base: SongLayout; result: SongLayout };
+
+const getLastAdjustmentAtom = memoizeByKey((_songId) =>
+  atom<AppliedAdjustment | null>(null),
+);
+
+/** The last adjustment, or null once another edit or an undo has followed it. */
+export const getActiveAdjustmentAtom = memoizeByKey((songId) =>
+  atom((get) => {
+    const adjustment = get(getLastAdjustmentAtom(songId));
+    return adjustment?.result === get(getLayoutAtom(songId))
+      ? adjustment
+      : null;
+  }),
+);
+
+/**
+ * Applies a control's setting. Consecutive settings of one control share an undo step, and each
+ * starts from the layout before the first, so that rounding cannot accumulate and move a memo.
+ */
+export const adjustGridAtom = atom(
+  null,
+  (
+    get,
+    set,
+    songId: string,
+    adjustment: Adjustment,
+    createGrid: (baseGrid: Grid | null) => Grid | null,
+  ) => {
+    const active = get(getActiveAdjustmentAtom(songId));
+    const isRevision = active?.key === adjustment.key;
+    const base = isRevision ? active.base : get(getLayoutAtom(songId));
+    const grid = createGrid(base.grid);
+    const edited = grid ? replaceGrid(base, grid) : base;
+    if (isRevision) set(getLayoutAtom(songId), edited);
+    else if (edited === base) return;
+    else set(editLayoutAtom, songId, () => edited);
+    const result = get(getLayoutAtom(songId));
+    set(getLastAdjustmentAtom(songId), { ...adjustment, base, result });
+  },
+);

@@ -1,0 +1,176 @@
+import { findLastIndexAtMost, getNearestBeatIndex } from "@/lib/grid/counting";
+import type { Grid } from "@/lib/grid/grid";
+import { GridCapacityError, replaceGrid } from "@/lib/grid/replace-grid";
+import { shiftBeatTimes } from "@/lib/grid/tempo-edits";
+import type { Song } from "@/lib/library/song";
+
+import type { Note, NoteLayout } from "./note-file";
+
+/** Copies differ by encoder delay, silence or a video's introduction. */
+const MAX_OFFSET_MS = 90_000;
+const MAX_SAMPLE_COUNT = 128;
+/** Two analyses of one recording place a beat about this far apart. */
+const BEAT_JITTER_MS = 10;
+/** A mean error above this means that the two grids are not of one recording. */
+const MAX_MEAN_ERROR_MS = 40;
+/** An offset this close to one that the copies' lengths predict counts as predicted. */
+const PREDICTION_TOLERANCE_MS = 80;
+/** Weaker than the prediction, because the sender may have corrected the phrases. */
+const PHRASE_WEIGHT = 0.5;
+/** Breaks ties in favour of the smallest shift. */
+const OFFSET_WEIGHT = 0.1;
+/** Above this tempo ratio, one grid counts the music at double tempo. */
+const DOUBLE_TEMPO_RATIO = 1.5;
+
+type Recording = { grid: Grid; durationMs: number };
+type Alignment = { offsetMs: number; meanErrorMs: number };
+
+function getMean(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}
+
+function sampleEvenly(values: number[]): number[] {
+  const step = Math.ceil(values.length / MAX_SAMPLE_COUNT);
+  return values.filter((_value, index) => index % step === 0);
+}
+
+/** Corrects `offsetMs` by the median error. Returns null if under half of the samples overlap. */
+function refineOffset(
+  sampleTimesMs: number[],
+  target: Grid,
+  offsetMs: number,
+): Alignment | null {
+  const { beatTimesMs } = target;
+  const errorsMs = sampleTimesMs
+    .map((timeMs) => timeMs + offsetMs)
+    .filter(
+      (ms) => ms >= beatTimesMs[0] && ms <= beatTimesMs[beatTimesMs.length - 1],
+    )
+    .map((ms) => beatTimesMs[getNearestBeatIndex(target, ms)] - ms)
+    .sort((a, b) => a - b);
+  if (errorsMs.length * 2 < sampleTimesMs.length) return null;
+  const medianMs = errorsMs[errorsMs.length >> 1];
+  return {
+    offsetMs: offsetMs + medianMs,
+    meanErrorMs: getMean(errorsMs.map((ms) => Math.abs(ms - medianMs))),
+  };
+}
+
+/** Returns each offset that puts the beats of `source` on those of `target`. */
+function findAlignments(source: Grid, target: Grid): Alignment[] {
+  const sampleTimesMs = sampleEvenly(source.beatTimesMs);
+  const referenceMs = sampleTimesMs[sampleTimesMs.length >> 1];
+  return target.beatTimesMs
+    .map((timeMs) => timeMs - referenceMs)
+    .filter((offsetMs) => Math.abs(offsetMs) <= MAX_OFFSET_MS)
+    .flatMap((offsetMs) => refineOffset(sampleTimesMs, target, offsetMs) ?? [])
+    .filter(({ meanErrorMs }) => meanErrorMs <= MAX_MEAN_ERROR_MS);
+}
+
+/** The offsets of copies that differ only at the end, only at the start, or only in silence. */
+function predictOffsetsMs(source: Recording, target: Recording): number[] {
+  const sourceTimesMs = source.grid.beatTimesMs;
+  const targetTimesMs = target.grid.beatTimesMs;
+  const firstOffsetMs = targetTimesMs[0] - sourceTimesMs[0];
+  const lastOffsetMs =
+    targetTimesMs[targetTimesMs.length - 1] -
+    sourceTimesMs[sourceTimesMs.length - 1];
+  const hasSameSpan =
+    Math.abs(firstOffsetMs - lastOffsetMs) <= PREDICTION_TOLERANCE_MS;
+  return [
+    0,
+    target.durationMs - source.durationMs,
+    ...(hasSameSpan ? [firstOffsetMs] : []),
+  ];
+}
+
+function getPhraseStartTimesMs(grid: Grid): number[] {
+  return grid.phraseStarts.map((beatIndex) => grid.beatTimesMs[beatIndex]);
+}
+
+/** Returns the share, 0 to 1, of the shifted `timesMs` that have no counterpart in `targetTimesMs`. */
+function getMismatchRatio(
+  timesMs: number[],
+  targetTimesMs: number[],
+  offsetMs: number,
+): number {
+  const countUpTo = (limitMs: number): number =>
+    findLastIndexAtMost(targetTimesMs, limitMs + offsetMs);
+  const mismatches = timesMs.filter(
+    (timeMs) =>
+      countUpTo(timeMs - PREDICTION_TOLERANCE_MS) ===
+      countUpTo(timeMs + PREDICTION_TOLERANCE_MS),
+  );
+  return mismatches.length / timesMs.length;
+}
+
+/**
+ * Returns how much later the music comes in `target`, or null if the beats do not correspond.
+ * A drifting tempo identifies the offset by itself. A constant tempo fits once per beat, so the
+ * copies' lengths and then their phrases decide.
+ */
+function findOffsetMs(source: Recording, target: Recording): number | null {
+  if (source.grid.bpm > target.grid.bpm * DOUBLE_TEMPO_RATIO) {
+    const reverseOffsetMs = findOffsetMs(target, source);
+    return reverseOffsetMs && -reverseOffsetMs;
+  }
+  const predictedOffsetsMs = predictOffsetsMs(source, target);
+  const sourcePhrasesMs = sampleEvenly(getPhraseStartTimesMs(source.grid));
+  const targetPhrasesMs = getPhraseStartTimesMs(target.grid);
+  const getCost = ({ offsetMs, meanErrorMs }: Alignment): number =>
+    meanErrorMs / BEAT_JITTER_MS +
+    Number(
+      predictedOffsetsMs.every(
+        (ms) => Math.abs(ms - offsetMs) > PREDICTION_TOLERANCE_MS,
+      ),
+    ) +
+    PHRASE_WEIGHT *
+      getMismatchRatio(sourcePhrasesMs, targetPhrasesMs, offsetMs) +
+    (OFFSET_WEIGHT * Math.abs(offsetMs)) / MAX_OFFSET_MS;
+  const candidates = findAlignments(source.grid, target.grid)
+    .map((alignment) => ({ ...alignment, cost: getCost(alignment) }))
+    .sort((a, b) => a.cost - b.cost);
+  return candidates[0]?.offsetMs ?? null;
+}
+
+export type FittedNote = {
+  layout: NoteLayout;
+  /** The applied shift, or null if the note's beats do not correspond to the song's. */
+  offsetMs: number | null;
+};
+
+/**
+ * Shifts a note that was made for another copy of `song` onto the beats of `songGrid`. Returns null
+ * if the song is too short for the note's beats, memos or keyframes.
+ */
+export function fitNoteToSong(
+  note: Note,
+  song: Song,
+  songGrid: Grid | null,
+): FittedNote | null {
+  const { grid, memos, formation } = note;
+  const layout = { grid, memos, formation };
+  const isSameCopy = note.fingerprint === song.fingerprint;
+  // A video link's duration is 0 until its player has loaded.
+  const durationMs = song.durationMs || Infinity;
+  if (
+    isSameCopy &&
+    grid.beatTimesMs[grid.beatTimesMs.length - 1] <= durationMs
+  ) {
+    return { layout, offsetMs: 0 };
+  }
+  const offsetMs = isSameCopy
+    ? 0
+    : songGrid && findOffsetMs(note, { grid: songGrid, durationMs });
+  const shiftedGrid = shiftBeatTimes(grid, offsetMs ?? 0, durationMs);
+  if (shiftedGrid === grid) return null;
+  // Memos and keyframes move with their beats, including beats that fall outside the song.
+  const beatTimesMs = grid.beatTimesMs.map((ms) => ms + (offsetMs ?? 0));
+  try {
+    const shiftedLayout = { ...layout, grid: { ...grid, beatTimesMs } };
+    return { layout: replaceGrid(shiftedLayout, shiftedGrid), offsetMs };
+  } catch (error) {
+    if (error instanceof GridCapacityError) return null;
+    throw error;
+  }
+}
