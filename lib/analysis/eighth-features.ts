@@ -1,0 +1,159 @@
+import type { AudioFeatures } from "./audio-features";
+import { PITCH_CLASS_COUNT, type Chroma } from "./chroma";
+import type { Onsets } from "./onsets";
+import type { Scheduler } from "./scheduler";
+import { standardizeValues, subtractLocalMean, sumRange } from "./statistics";
+
+/** A stroke belongs to an eighth from 23 ms before it to 46 ms after it. */
+const ACCENT_LEAD_FRAME_COUNT = 2;
+const ACCENT_LAG_FRAME_COUNT = 4;
+const LEVEL_FLOOR_RATIO = 0.1;
+/** A cue is compared with the measure on each side, not with the whole song. */
+const CONTRAST_RADIUS = 8;
+const CUE_Z_SCORE_LIMIT = 3;
+const EIGHTHS_PER_RANGE = 2048;
+
+type Band = 0 | 1 | 2 | 3 | 4 | 5 | 6;
+export type CueName =
+  | `accent${Band}`
+  | `level${Band}`
+  | `chordChange${2 | 4 | 8}`
+  | `bassChange${2 | 4}`;
+
+export interface EighthFeatures {
+  /** Log energy, by band and then by eighth. */
+  levels: Float32Array[];
+  chroma: Chroma;
+  /** How much each eighth stands out from its neighbours in each cue, as a z-score. */
+  cues: Map<CueName, Float32Array>;
+}
+
+function computeAccents(flux: Float32Array, frames: number[]): Float32Array {
+  const frameCount = flux.length;
+  const accents = new Float32Array(frames.length);
+  for (let eighth = 0, count = frames.length; eighth < count; eighth++) {
+    const start = frames[eighth] - ACCENT_LEAD_FRAME_COUNT;
+    const end = frames[eighth] + ACCENT_LAG_FRAME_COUNT;
+    accents[eighth] = sumRange(
+      flux,
+      start < 0 ? 0 : start,
+      end > frameCount ? frameCount : end,
+    );
+  }
+  return accents;
+}
+
+function computeLevels(
+  energies: Float32Array,
+  bandMean: number,
+  frames: number[],
+): Float32Array {
+  const count = frames.length;
+  const levels = new Float32Array(count);
+  for (let eighth = 0; eighth < count; eighth++) {
+    const start = frames[eighth];
+    const end =
+      eighth + 1 < count
+        ? frames[eighth + 1] - ACCENT_LEAD_FRAME_COUNT
+        : Math.min(energies.length, 2 * start - frames[eighth - 1]);
+    const meanEnergy = sumRange(energies, start, end) / (end - start);
+    levels[eighth] = Math.log(meanEnergy / bandMean + LEVEL_FLOOR_RATIO);
+  }
+  return levels;
+}
+
+/** Returns running totals per pitch class, with a leading row of zeros. */
+function accumulateChroma(chroma: Float32Array): Float64Array {
+  const totals = new Float64Array(chroma.length + PITCH_CLASS_COUNT);
+  for (let index = 0, count = chroma.length; index < count; index++) {
+    totals[index + PITCH_CLASS_COUNT] = totals[index] + chroma[index];
+  }
+  return totals;
+}
+
+/** Returns 1 − cosine between the chroma of the `span` eighths before an eighth and from it. */
+async function computeChanges(
+  totals: Float64Array,
+  span: number,
+  scheduler: Scheduler,
+): Promise<Float32Array> {
+  const count = totals.length / PITCH_CLASS_COUNT - 1;
+  const changes = new Float32Array(count);
+  await scheduler.forEachRange(count, EIGHTHS_PER_RANGE, (start, end) => {
+    for (let eighth = start; eighth < end; eighth++) {
+      changes[eighth] = measureChange(
+        totals,
+        Math.max(0, eighth - span) * PITCH_CLASS_COUNT,
+        eighth * PITCH_CLASS_COUNT,
+        Math.min(count, eighth + span) * PITCH_CLASS_COUNT,
+      );
+    }
+  });
+  return changes;
+}
+
+function measureChange(
+  totals: Float64Array,
+  startOffset: number,
+  middleOffset: number,
+  endOffset: number,
+): number {
+  let product = 0;
+  let beforeSquares = 0;
+  let afterSquares = 0;
+  for (let pitchClass = 0; pitchClass < PITCH_CLASS_COUNT; pitchClass++) {
+    const middle = totals[middleOffset + pitchClass];
+    const before = middle - totals[startOffset + pitchClass];
+    const after = totals[endOffset + pitchClass] - middle;
+    product += before * after;
+    beforeSquares += before * before;
+    afterSquares += after * after;
+  }
+  const norm = Math.sqrt(beforeSquares * afterSquares);
+  return norm > 0 ? 1 - product / norm : 0;
+}
+
+export async function computeEighthFeatures(
+  { bandEnergies }: AudioFeatures,
+  { bandFluxes, bandMeans }: Onsets,
+  frames: number[],
+  chroma: Chroma,
+  scheduler: Scheduler,
+): Promise<EighthFeatures> {
+  const accents = await scheduler.mapItems(bandFluxes, (flux) =>
+    computeAccents(flux, frames),
+  );
+  const levels = await scheduler.mapItems(bandEnergies, (energies, band) =>
+    computeLevels(energies, bandMeans[band], frames),
+  );
+  const [mid, bass] = await scheduler.mapItems(
+    [chroma.mid, chroma.bass],
+    accumulateChroma,
+  );
+  const rawCues: [CueName, Float32Array][] = [
+    ...accents.map((values, band): [CueName, Float32Array] => [
+      `accent${band as Band}`,
+      values,
+    ]),
+    ...levels.map((values, band): [CueName, Float32Array] => [
+      `level${band as Band}`,
+      values,
+    ]),
+    ["chordChange2", await computeChanges(mid, 2, scheduler)],
+    ["chordChange4", await computeChanges(mid, 4, scheduler)],
+    ["chordChange8", await computeChanges(mid, 8, scheduler)],
+    ["bassChange2", await computeChanges(bass, 2, scheduler)],
+    ["bassChange4", await computeChanges(bass, 4, scheduler)],
+  ];
+  const cues = await scheduler.mapItems(
+    rawCues,
+    ([name, values]): [CueName, Float32Array] => [
+      name,
+      standardizeValues(
+        subtractLocalMean(values, CONTRAST_RADIUS),
+        CUE_Z_SCORE_LIMIT,
+      ),
+    ],
+  );
+  return { levels, chroma, cues: new Map(cues) };
+}
