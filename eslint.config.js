@@ -2,7 +2,7 @@ const { defineConfig } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 const prettierConfig = require("eslint-config-prettier/flat");
 
-const SHIPPED_FILES = ["{app,components,lib,modules}/**/*.{ts,tsx}"];
+const SHIPPED_FILES = ["{app,components,lib,modules}/**/*.{ts,tsx}", "*.tsx"];
 const TEST_FILES = ["**/*.test.{ts,tsx}"];
 
 /** Each zone forbids files under `target` to import files under `from`. */
@@ -10,7 +10,7 @@ const IMPORT_ZONES = [
   { target: "./lib", from: ["./app", "./components"] },
   { target: "./components", from: "./app" },
   {
-    target: ["./app", "./components", "./lib", "./modules", "./index.tsx"],
+    target: ["./app", "./components", "./lib", "./modules", "./*.tsx"],
     from: ["./dev", "./e2e", "./test-support", "./scripts", "./benchmarks"],
   },
   {
@@ -39,7 +39,7 @@ module.exports = defineConfig([
     linterOptions: { reportUnusedDisableDirectives: "error" },
   },
   {
-    files: [...SHIPPED_FILES, "index.tsx"],
+    files: SHIPPED_FILES,
     ignores: TEST_FILES,
     rules: {
       "import/no-restricted-paths": ["error", { zones: IMPORT_ZONES }],
@@ -55,6 +55,10 @@ module.exports = defineConfig([
         { patterns: ["react", "react-native*", "expo*", "jotai*"] },
       ],
     },
+  },
+  {
+    files: ["**/*.config.js"],
+    languageOptions: { globals: { __dirname: "readonly" } },
   },
   prettierConfig,
 ]);

@@ -8,7 +8,7 @@ module.exports = {
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/test-support/setup.ts"],
   transformIgnorePatterns: [
-    "/node_modules/(?!(.pnpm|react-native|@react-native|expo|@expo|standard-navigation|@formatjs|@shopify|@siteed))",
+    "/node_modules/(?!(.pnpm|react-native|@react-native|expo|@expo|standard-navigation|@shopify|@siteed))",
   ],
   testTimeout: 60_000,
 };

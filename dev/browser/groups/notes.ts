@@ -1,0 +1,3 @@
+import type { NotesServices } from "@/lib/services/groups/notes";
+
+export const notesServices: NotesServices = {};

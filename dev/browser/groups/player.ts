@@ -1,0 +1,3 @@
+import type { PlayerServices } from "@/lib/services/groups/player";
+
+export const playerServices: PlayerServices = {};

@@ -1,0 +1,3 @@
+import type { VideoServices } from "@/lib/services/groups/video";
+
+export const videoServices: VideoServices = {};

@@ -1,0 +1,18 @@
+import { useLocales } from "expo-localization";
+import { useAtomValue } from "jotai";
+import { useLayoutEffect } from "react";
+
+import { languageSettingAtom } from "@/lib/settings/settings";
+
+import { i18n } from "./i18n";
+import { matchLanguage } from "./languages";
+
+/** Keeps i18next on the chosen language, or on the device's when none is chosen. */
+export function useAppLanguage(): void {
+  const deviceTags = useLocales().map(({ languageTag }) => languageTag);
+  const language =
+    useAtomValue(languageSettingAtom) ?? matchLanguage(deviceTags);
+  useLayoutEffect(() => {
+    void i18n.changeLanguage(language);
+  }, [language]);
+}

@@ -1,0 +1,3 @@
+import type { AccountServices } from "@/lib/services/groups/account";
+
+export const accountServices: AccountServices = {};

@@ -1,0 +1,3 @@
+import type { CrewServices } from "@/lib/services/groups/crew";
+
+export const crewServices: CrewServices = {};

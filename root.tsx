@@ -1,0 +1,39 @@
+import { useFonts } from "expo-font";
+import { ExpoRoot } from "expo-router";
+import * as SplashScreen from "expo-splash-screen";
+import { useEffect, type ReactNode } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+
+import { AppThemeProvider } from "@/components/shell/AppThemeProvider";
+import { useAppLanguage } from "@/lib/i18n/use-app-language";
+import { ServicesContext, type Services } from "@/lib/services/services";
+import { FONT_ASSETS } from "@/lib/theme/font-assets";
+
+const routes = require.context("./app", true, /\.tsx?$/);
+
+void SplashScreen.preventAutoHideAsync();
+
+/** The whole app. Each entry point renders it with its own services. */
+export function Root({ services }: { services: Services }): ReactNode {
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const isReady = areFontsLoaded || fontError !== null;
+  useAppLanguage();
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <ServicesContext value={services}>
+      <GestureHandlerRootView>
+        <KeyboardProvider>
+          <AppThemeProvider>
+            <ExpoRoot context={routes} />
+          </AppThemeProvider>
+        </KeyboardProvider>
+      </GestureHandlerRootView>
+    </ServicesContext>
+  );
+}
