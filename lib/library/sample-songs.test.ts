@@ -2,6 +2,7 @@ import { createHash } from "node:crypto";
 import { readFileSync } from "node:fs";
 import path from "node:path";
 
+import { MAX_WAVEFORM_PEAK } from "@/lib/analysis/waveform";
 import { getPhraseBeatCounts } from "@/lib/grid/counting";
 import { gridSchema } from "@/lib/grid/grid";
 import { memoSchema } from "@/lib/grid/memo";
@@ -56,6 +57,11 @@ describe.each(SAMPLE_SONGS)("$title", (song) => {
       [...new Set(beatIndices)].sort((first, second) => first - second),
     );
     expect(beatIndices.at(-1)).toBeLessThan(song.grid.beatTimesMs.length);
+  });
+
+  test("has a waveform that spans silence to full height", () => {
+    expect(Math.min(...song.waveform)).toBe(0);
+    expect(Math.max(...song.waveform)).toBe(MAX_WAVEFORM_PEAK);
   });
 
   test("has the fingerprint of its audio file", () => {

@@ -6,8 +6,10 @@ import path from "node:path";
 
 import { format } from "prettier";
 
+import { computeWaveform } from "@/lib/analysis/waveform";
 import type { SampleSongData } from "@/lib/library/sample-songs";
 
+import { extractFileFeatures } from "../decode-audio";
 import { renderAudio } from "./mixdown";
 import { buildGrid, buildMemos, getDurationMs, type Score } from "./score";
 import { CAFE_Y_CANELA } from "./songs/cafe-y-canela";
@@ -31,7 +33,7 @@ async function buildSongData(
       .digest("hex"),
     grid: buildGrid(score),
     memos: buildMemos(score),
-    waveform: [],
+    waveform: computeWaveform(await extractFileFeatures(audioPath)),
   };
 }
 
