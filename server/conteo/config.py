@@ -1,10 +1,9 @@
 """Settings, read from environment variables. docs/deployment.md describes each one."""
 
-from pathlib import Path
 from typing import Annotated, Literal, TypeVar
 from urllib.parse import urlsplit
 
-from pydantic import AfterValidator, BeforeValidator, EmailStr, Field, SecretStr
+from pydantic import AfterValidator, BeforeValidator, EmailStr, Field, FilePath, SecretStr
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
@@ -46,6 +45,7 @@ class DatabaseSettings(EnvironmentSettings):
 class Settings(DatabaseSettings):
     secret_key: Secret
     admin_token: Secret
+    google_notification_token: Secret
     public_url: Annotated[str, AfterValidator(validate_origin)]
 
     operator_name: str
@@ -87,10 +87,9 @@ class S3Settings(EnvironmentSettings):
 
 
 class StoreSettings(EnvironmentSettings):
-    apple_root_certificate_file: Path
+    apple_root_certificate_file: FilePath
     apple_environments: CommaSeparated[Literal["Production", "Sandbox"]] = ["Production", "Sandbox"]
-    google_service_account_file: Path
-    google_notification_token: Secret
+    google_service_account_file: FilePath
     google_play_api_url: str = "https://androidpublisher.googleapis.com"
 
 

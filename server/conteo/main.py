@@ -6,6 +6,10 @@ from contextlib import aclosing, asynccontextmanager
 from fastapi import FastAPI
 
 from conteo import health
+from conteo.accounts.router import router as accounts_router
+from conteo.auth.passkeys.router import router as passkeys_router
+from conteo.auth.router import router as auth_router
+from conteo.billing.router import router as billing_router
 from conteo.crews.router import router as crews_router
 from conteo.database import Database
 from conteo.error_handlers import add_error_handlers
@@ -17,9 +21,15 @@ from conteo.realtime.lifespan import run_realtime
 from conteo.realtime.router import router as realtime_router
 from conteo.realtime.router import webhooks as realtime_webhooks
 from conteo.services import Services
+from conteo.site.router import router as site_router
 
 ROUTERS = (
     health.router,
+    auth_router,
+    passkeys_router,
+    accounts_router,
+    billing_router,
+    site_router,
     grids_router,
     crews_router,
     moderation_router,

@@ -8,6 +8,7 @@ import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlmodel import func, select
 
+from conteo.cleanup import JOBS as CLEANUP_JOBS
 from conteo.clock import get_now
 from conteo.crews.jobs import JOBS as CREW_JOBS
 from conteo.database import Database
@@ -15,7 +16,7 @@ from conteo.jobs import Job
 from conteo.moderation.jobs import JOBS as MODERATION_JOBS
 from conteo.services import Services
 
-JOBS = (*CREW_JOBS, *MODERATION_JOBS)
+JOBS = (*CLEANUP_JOBS, *CREW_JOBS, *MODERATION_JOBS)
 
 logger = structlog.get_logger()
 

@@ -9,6 +9,7 @@ from contextlib import ExitStack, aclosing, suppress
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
+import email_validator
 import psycopg
 import uvicorn
 from sqlalchemy import make_url
@@ -59,6 +60,8 @@ def main() -> None:
         "--throwaway-database", action="store_true", help="use a new database and drop it on exit"
     )
     arguments = parser.parse_args()
+    # Accepts addresses in the reserved .test domain.
+    email_validator.TEST_ENVIRONMENT = True
     # Uvicorn raises the signal again after its shutdown. As an exception, it runs the clean-up.
     signal.signal(signal.SIGTERM, signal.default_int_handler)
     with ExitStack() as stack:

@@ -1,24 +1,32 @@
-"""Accepts the unsigned JSON proofs that the app's dev/fakeBilling.ts makes."""
+"""Accepts the proofs of the app's dev/fakeBilling.ts: unsigned JSON as a Google purchase token."""
 
 from pydantic import AwareDatetime, ValidationError
 
-from conteo.billing.verifier import Product, Store, VerifiedPurchase
+from conteo.billing.schemas import GoogleProof, Product, PurchaseProof, PurchaseToken, Store
+from conteo.billing.verifier import VerifiedPurchase, create_purchase_error
 from conteo.clock import get_now
-from conteo.errors import ApiError, ErrorCode
-from conteo.schemas import ApiModel, Line
+from conteo.schemas import ApiModel
 
 
-class FakeProof(ApiModel):
-    purchase_id: Line
+class FakeToken(ApiModel):
+    purchase_id: PurchaseToken
     product: Product
     expires_at: AwareDatetime
     grace_expires_at: AwareDatetime | None = None
 
 
 class FakePurchaseVerifier:
-    async def verify_proof(self, store: Store, proof: str) -> VerifiedPurchase:
+    async def verify_proof(self, proof: PurchaseProof) -> VerifiedPurchase:
+        if not isinstance(proof, GoogleProof):
+            raise create_purchase_error("the development server takes only fake Google tokens")
         try:
-            fake_proof = FakeProof.model_validate_json(proof)
+            token = FakeToken.model_validate_json(proof.purchase_token)
         except ValidationError as error:
-            raise ApiError(ErrorCode.INVALID_PURCHASE, "proof is not a FakeProof.") from error
-        return VerifiedPurchase(store=store, verified_at=get_now(), **fake_proof.model_dump())
+            raise create_purchase_error("purchaseToken is not a FakeToken") from error
+        now = get_now()
+        return VerifiedPurchase(
+            store=Store.GOOGLE, transaction_at=now, verified_at=now, **token.model_dump()
+        )
+
+    async def verify_apple_notification(self, signed_payload: str) -> VerifiedPurchase | None:
+        raise create_purchase_error("the development server takes no Apple notifications")

@@ -10,6 +10,7 @@ def create_settings(database_url: str, port: int = 8000) -> Settings:
         database_url=SecretStr(database_url),
         secret_key=SecretStr("development-secret-key-0123456789"),
         admin_token=SecretStr(ADMIN_TOKEN),
+        google_notification_token=SecretStr("development-notification-token-0123456789"),
         public_url=f"http://localhost:{port}",
         operator_name="Conteo Development",
         operator_email="support@example.com",

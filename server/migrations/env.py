@@ -6,6 +6,8 @@ from sqlmodel import SQLModel
 
 import conteo.accounts.models
 import conteo.auth.models
+import conteo.auth.passkeys.models
+import conteo.billing.models
 import conteo.crews.models
 import conteo.grids.models
 import conteo.moderation.models

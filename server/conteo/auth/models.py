@@ -15,3 +15,14 @@ class AuthSession(SQLModel, table=True):
     user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
     created_at: datetime = Field(default_factory=get_now)
     expires_at: datetime = Field(index=True)
+
+
+class SignInCode(SQLModel, table=True):
+    """The current code of one address. Requesting another replaces it."""
+
+    __tablename__ = "sign_in_codes"
+
+    email_hash: str = Field(primary_key=True)
+    code_hash: str
+    failure_count: int
+    expires_at: datetime = Field(index=True)

@@ -2,19 +2,10 @@
 
 from dataclasses import dataclass
 from datetime import datetime
-from enum import StrEnum
 from typing import Protocol
 
-
-class Store(StrEnum):
-    APPLE = "apple"
-    GOOGLE = "google"
-
-
-class Product(StrEnum):
-    MONTHLY = "monthly"
-    ANNUAL = "annual"
-
+from conteo.billing.schemas import Product, PurchaseProof, Store
+from conteo.errors import ApiError, ErrorCode
 
 PRODUCTS_BY_STORE_ID = {
     "app.conteo.pro.monthly": Product.MONTHLY,
@@ -24,18 +15,28 @@ PRODUCTS_BY_STORE_ID = {
 
 @dataclass(frozen=True)
 class VerifiedPurchase:
-    """A subscription's state, as its store reported it at `verified_at`."""
+    """One report of a subscription's state. `(transaction_at, verified_at)` orders reports."""
 
     store: Store
     purchase_id: str
     """Apple's original transaction ID or Google's purchase token: constant across renewals."""
     product: Product
     expires_at: datetime
+    transaction_at: datetime
     verified_at: datetime
     grace_expires_at: datetime | None = None
+    is_revoked: bool = False
     replaced_purchase_id: str | None = None
 
 
 class PurchaseVerifier(Protocol):
-    async def verify_proof(self, store: Store, proof: str) -> VerifiedPurchase:
-        """Raises `ApiError` unless the store vouches for `proof`."""
+    """Both methods raise `ApiError` unless the store vouches for the input."""
+
+    async def verify_proof(self, proof: PurchaseProof) -> VerifiedPurchase: ...
+
+    async def verify_apple_notification(self, signed_payload: str) -> VerifiedPurchase | None:
+        """Returns None for a genuine notification that is not about a Pro subscription."""
+
+
+def create_purchase_error(reason: str) -> ApiError:
+    return ApiError(ErrorCode.INVALID_PURCHASE, f"The proof was refused: {reason}.")
