@@ -50,6 +50,12 @@ module.exports = {
           LSHandlerRank: "Owner",
           LSItemContentTypes: [NOTE_TYPE],
         },
+        {
+          CFBundleTypeName: "File without an extension",
+          CFBundleTypeRole: "Viewer",
+          LSHandlerRank: "Alternate",
+          LSItemContentTypes: ["public.data"],
+        },
       ],
       UTExportedTypeDeclarations: [
         {
