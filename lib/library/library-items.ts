@@ -25,6 +25,10 @@ const MAX_RESUME_CANDIDATE_COUNT = 10;
 
 export const searchQueryAtom = atom("");
 
+export const isLibraryEmptyAtom = atom(
+  (get) => get(songIndexAtom).length === 0,
+);
+
 export const isSearchAvailableAtom = atom(
   (get) => get(songIndexAtom).length >= MIN_SEARCHABLE_SONG_COUNT,
 );

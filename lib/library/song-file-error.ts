@@ -1,3 +1,4 @@
+import { AnalysisError } from "@/lib/analysis/analysis-error";
 import { DecodeError } from "@/lib/services/audio-decoder";
 import type { FileStore } from "@/lib/services/file-store";
 
@@ -6,6 +7,7 @@ export type SongFileFailure =
   | "noAudioTrack"
   | "empty"
   | "silent"
+  | "noBeat"
   | "protected"
   | "tooShort"
   | "tooLong"
@@ -27,21 +29,12 @@ export class SongFileError extends Error {
 /** Left free for the song's records and for the rest of the phone. */
 const DISK_RESERVE_BYTE_COUNT = 32 * 2 ** 20;
 
-async function hasFreeSpace(
+export async function hasFreeSpace(
   fileStore: FileStore,
   byteCount: number,
 ): Promise<boolean> {
   const freeByteCount = await fileStore.getFreeByteCount();
   return freeByteCount >= byteCount + DISK_RESERVE_BYTE_COUNT;
-}
-
-export async function requireFreeSpace(
-  fileStore: FileStore,
-  byteCount: number,
-): Promise<void> {
-  if (!(await hasFreeSpace(fileStore, byteCount))) {
-    throw new SongFileError("diskFull");
-  }
 }
 
 /**
@@ -53,6 +46,8 @@ export async function classifyFileError(
   error: unknown,
 ): Promise<SongFileError> {
   if (error instanceof SongFileError) return error;
+  if (error instanceof AnalysisError)
+    return new SongFileError(error.reason, error);
   const isDiskFull =
     !(error instanceof DecodeError) && !(await hasFreeSpace(fileStore, 0));
   return new SongFileError(isDiskFull ? "diskFull" : "unreadable", error);

@@ -40,3 +40,7 @@ export type Song = z.infer<typeof songSchema>;
 export function summarizeGrid(grid: Grid | null): GridSummary | null {
   return grid && { bpm: grid.bpm, phraseBeatCounts: getPhraseBeatCounts(grid) };
 }
+
+export function isVideoSong({ media }: Pick<Song, "media">): boolean {
+  return media.type === "videoFile" || media.type === "videoLink";
+}

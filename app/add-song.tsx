@@ -1,0 +1,1 @@
+export { AddSongScreen as default } from "@/components/library/AddSongScreen";

@@ -1,0 +1,58 @@
+import { router } from "expo-router";
+import { useAtomValue, useSetAtom } from "jotai";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ListCard } from "@/components/ui/Card";
+import { ListRow } from "@/components/ui/ListRow";
+import { Sheet } from "@/components/ui/Sheet";
+import {
+  addMissingSamplesAtom,
+  missingSamplesAtom,
+} from "@/lib/library/sample-library";
+import { useAddSongFile } from "@/lib/library/use-add-song-file";
+import { icons } from "@/lib/theme/icons";
+
+export function AddSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const addSongFile = useAddSongFile();
+  const missingSamples = useAtomValue(missingSamplesAtom);
+  const addMissingSamples = useSetAtom(addMissingSamplesAtom);
+
+  function closeAndRun(action: () => void): void {
+    onClose();
+    action();
+  }
+
+  return (
+    <Sheet title={t("library.add.title")} onClose={onClose}>
+      <ListCard>
+        <ListRow
+          title={t("library.add.file")}
+          subtitle={t("library.add.fileHint")}
+          icon={icons.addFile}
+          tint="violet"
+          hasChevron
+          onPress={() => closeAndRun(addSongFile)}
+        />
+        <ListRow
+          title={t("library.add.video")}
+          subtitle={t("library.add.videoHint")}
+          icon={icons.link}
+          tint="red"
+          hasChevron
+          onPress={() => closeAndRun(() => router.navigate("/add-video"))}
+        />
+        {missingSamples.length > 0 && (
+          <ListRow
+            title={t("library.add.samples")}
+            subtitle={missingSamples.map(({ title }) => title).join(" · ")}
+            icon={icons.playCircle}
+            tint="amber"
+            onPress={() => closeAndRun(addMissingSamples)}
+          />
+        )}
+      </ListCard>
+    </Sheet>
+  );
+}

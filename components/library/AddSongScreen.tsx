@@ -1,0 +1,53 @@
+import { Redirect, router } from "expo-router";
+import { useAtomValue, useSetAtom } from "jotai";
+import { useEffect, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { DanceStyle } from "@/lib/grid/grid";
+import type { ImportResult } from "@/lib/library/import-song-file";
+import {
+  addSongRequestAtom,
+  type AddSongRequest,
+} from "@/lib/library/use-add-song-file";
+import { useSongImport } from "@/lib/library/use-song-import";
+import { toastAtom } from "@/lib/ui/toast";
+
+import { ImportFailureView } from "./ImportFailureView";
+import { ImportProgressView } from "./ImportProgressView";
+
+export function AddSongScreen(): ReactNode {
+  const request = useAtomValue(addSongRequestAtom);
+  if (!request) return <Redirect href="/" />;
+  return <SongImport key={request.id} request={request} />;
+}
+
+function SongImport({ request }: { request: AddSongRequest }): ReactNode {
+  const { t } = useTranslation();
+  const setRequest = useSetAtom(addSongRequestAtom);
+  const showToast = useSetAtom(toastAtom);
+  const [style, setStyle] = useState<DanceStyle>();
+  const { progress, failure } = useSongImport(request, style, openImportedSong);
+
+  useEffect(
+    () => () => setRequest((current) => (current === request ? null : current)),
+    [request, setRequest],
+  );
+
+  function openImportedSong({ songId, isNew }: ImportResult): void {
+    if (!isNew && !request.expectedFingerprint) {
+      showToast({ message: t("library.import.alreadyAdded") });
+    }
+    if (request.returnTo) router.dismissTo(request.returnTo);
+    else router.replace(`/song/${songId}`);
+  }
+
+  if (failure) return <ImportFailureView request={request} failure={failure} />;
+  return (
+    <ImportProgressView
+      fileName={request.file.name}
+      progress={progress}
+      style={style}
+      onChangeStyle={setStyle}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { useAtom } from "jotai";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { IconButton } from "@/components/ui/IconButton";
+import { TextField } from "@/components/ui/TextField";
+import { searchQueryAtom } from "@/lib/library/library-items";
+import { icons } from "@/lib/theme/icons";
+import { spacing } from "@/lib/theme/tokens";
+
+export function SearchField(): ReactNode {
+  const { t } = useTranslation();
+  const [query, setQuery] = useAtom(searchQueryAtom);
+  return (
+    <View style={styles.container}>
+      <TextField
+        label={t("library.search.label")}
+        isLabelHidden
+        placeholder={t("library.search.label")}
+        icon={icons.search}
+        value={query}
+        onChangeText={setQuery}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        trailing={
+          query !== "" && (
+            <IconButton
+              label={t("library.search.clear")}
+              icon={icons.close}
+              variant="plain"
+              onPress={() => setQuery("")}
+            />
+          )
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+});

@@ -1,0 +1,41 @@
+import { icons } from "@/lib/theme/icons";
+import type { Tutorial } from "@/lib/tutorial/tutorial";
+
+export const ADD_BUTTON_TARGET = "library.add";
+export const STYLE_CONTROL_TARGET = "addSong.style";
+
+export const LIBRARY_TUTORIAL: Tutorial = {
+  id: "library",
+  nameKey: "library.title",
+  steps: [
+    {
+      target: ADD_BUTTON_TARGET,
+      icon: icons.addFile,
+      titleKey: "library.tutorial.addTitle",
+      bodyKey: "library.tutorial.addBody",
+    },
+    {
+      icon: icons.palette,
+      titleKey: "library.tutorial.songsTitle",
+      bodyKey: "library.tutorial.songsBody",
+    },
+  ],
+};
+
+export const ADD_SONG_TUTORIAL: Tutorial = {
+  id: "addSong",
+  nameKey: "library.add.title",
+  steps: [
+    {
+      icon: icons.countOne,
+      titleKey: "library.tutorial.importTitle",
+      bodyKey: "library.tutorial.importBody",
+    },
+    {
+      target: STYLE_CONTROL_TARGET,
+      icon: icons.music,
+      titleKey: "library.tutorial.styleTitle",
+      bodyKey: "library.tutorial.styleBody",
+    },
+  ],
+};

@@ -1,0 +1,116 @@
+import { createSong } from "@/test-support/create-song";
+
+import { createMediaFile, createSongFile } from "../support/audio-fixtures";
+import {
+  addSampleSongs,
+  importSong,
+  openAddSheet,
+  openSong,
+  openSongMenu,
+  pickSongFile,
+} from "../support/library";
+import { seedRecords, test } from "../support/test";
+import { captureScreen } from "./capture";
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+function createSongRecords(titles) {
+  const songs = titles.map((title, index) =>
+    createSong({
+      id: `song-${index}`,
+      title,
+      fingerprint: String(index),
+      media:
+        index === 1
+          ? { type: "videoLink", videoId: "k7Qe2mXb9Lw" }
+          : { type: "audioFile", fileName: `song-${index}.mp3` },
+      lastPlayedAt: new Date(Date.now() - index * DAY_MS).toISOString(),
+      gridSummary: {
+        bpm: 128 - index,
+        phraseBeatCounts: [32, 32, 36, 64, 32, 32, 16, 32, 48],
+      },
+    }),
+  );
+  return {
+    "song-index": songs.map(({ id, isSample }) => ({ id, isSample })),
+    ...Object.fromEntries(
+      songs.map((song) => [`song:${song.id}:summary`, song]),
+    ),
+  };
+}
+
+test("empty library", async ({ page }) => {
+  await page.goto("/");
+  await page.getByRole("heading", { name: "Add your first song" }).waitFor();
+  await captureScreen(page, "library-empty");
+  await openAddSheet(page);
+  await captureScreen(page, "library-add");
+});
+
+test("filled library", async ({ page }) => {
+  await addSampleSongs(page);
+  await importSong(page, createSongFile("Dímelo Bajito.mp3"));
+  await page.goto("/");
+  const songId = await openSong(page, "Luna de Papel");
+  await page.evaluate((id) => {
+    const key = `conteo\\song:${id}:summary`;
+    const r = JSON.parse(localStorage.getItem(key));
+    r.value.lastPlayedAt = new Date().toISOString();
+    localStorage.setItem(key, JSON.stringify(r));
+  }, songId);
+  await seedRecords(page, {
+    [`song:${songId}:playback`]: { positionMs: 36_000, speed: 1, loop: null },
+  });
+  await page.goto("/");
+  await page.getByRole("button", { name: "Keep practising" }).waitFor();
+  await captureScreen(page, "library-filled");
+  await openSongMenu(page, "Dímelo Bajito");
+  await captureScreen(page, "library-menu");
+  await page.getByRole("button", { name: "Delete" }).click();
+  await captureScreen(page, "library-delete");
+});
+
+test("long library with locked songs", async ({ page }) => {
+  await seedRecords(page, {
+    ...createSongRecords([
+      "Dímelo Bajito",
+      "Sensual turn combo",
+      "Timbal de Medianoche (en vivo desde el Malecón, versión extendida para la rueda)",
+      ...[
+        "Sin Prisa",
+        "Corazón de Cuerda",
+        "La Última Vuelta",
+        "Son del Barrio",
+        "Mambo Azul",
+      ],
+    ]),
+    "song:song-0:grid": "not a grid",
+  });
+  await page.goto("/");
+  await page.getByRole("alert").waitFor();
+  await captureScreen(page, "library-locked");
+  await page.getByRole("textbox", { name: "Search songs" }).fill("merengue");
+  await captureScreen(page, "library-no-results");
+});
+
+test("analysis", async ({ page }) => {
+  await page.goto("/");
+  await pickSongFile(
+    page,
+    createSongFile("Dímelo Bajito.mp3", { durationSeconds: 600 }),
+  );
+  await page.getByText(/^[3-9]\d%$/).waitFor();
+  await captureScreen(page, "library-analysis");
+});
+
+test("unreadable file", async ({ page }) => {
+  await page.goto("/");
+  await pickSongFile(
+    page,
+    createMediaFile("class-recording.wma", ["-f", "lavfi", "-i", "sine=d=30"]),
+  );
+  await page
+    .getByRole("heading", { name: "Couldn’t read this file" })
+    .waitFor();
+  await captureScreen(page, "library-unreadable");
+});
