@@ -66,3 +66,19 @@ export function anchorGridAt(grid: Grid, timeMs: number): Grid {
 export function markGridManual(grid: Grid): Grid {
   return { ...grid, source: "manual", communityGridId: null };
 }
+
+/** Gives each phrase name of `source` to the unnamed phrase of `target` that starts nearest to it. */
+export function copyPhraseNames(source: Grid, target: Grid): Grid {
+  const phraseNames = [...target.phraseNames];
+  for (const { startIndex, name } of getPhrases(source)) {
+    if (name === null) continue;
+    const timeMs = source.beatTimesMs[startIndex];
+    const distancesMs = target.phraseStarts.map((start, phraseIndex) =>
+      phraseNames[phraseIndex] === null
+        ? Math.abs(target.beatTimesMs[start] - timeMs)
+        : Infinity,
+    );
+    phraseNames[distancesMs.indexOf(Math.min(...distancesMs))] ??= name;
+  }
+  return { ...target, phraseNames };
+}

@@ -1,9 +1,12 @@
 import { createGrid } from "@/test-support/create-grid";
 
 import { parseBpm } from "./bpm";
+import { hasEvenBeats } from "./even-grid";
+import { copyPhraseNames } from "./phrases";
 import {
   applyTappedTempo,
   doubleTempo,
+  fitToTrackedBeats,
   halveTempo,
   setBpm,
   shiftBeatTimes,
@@ -73,6 +76,34 @@ test("shiftBeatTimes keeps the counts when it drops a beat before the song", () 
     firstBeatMs: 3980,
     phraseStarts: [7, 31, 63, 95],
   });
+});
+
+test("fitToTrackedBeats takes the tracked beats and keeps the user's phrases", () => {
+  const grid = createGrid({ phraseStarts: [3, 39], phraseNames: ["A", "B"] });
+  const tracked = createGrid({ bpm: 121 });
+  expect(fitToTrackedBeats(grid, tracked)).toMatchObject({
+    beatTimesMs: tracked.beatTimesMs,
+    phraseStarts: [3, 39],
+    phraseNames: ["A", "B"],
+  });
+});
+
+test("copyPhraseNames gives each name to the nearest unnamed phrase", () => {
+  const source = createGrid({
+    phraseStarts: [0, 28, 40],
+    phraseNames: [null, "Break", "Mambo"],
+  });
+  expect(copyPhraseNames(source, createGrid()).phraseNames).toEqual([
+    null,
+    "Break",
+    "Mambo",
+    null,
+  ]);
+});
+
+test("hasEvenBeats tells a BPM edit from tracked beats", () => {
+  expect(hasEvenBeats(unevenGrid)).toBe(false);
+  expect(hasEvenBeats(setBpm(unevenGrid, 128.5, DURATION_MS))).toBe(true);
 });
 
 test.each([

@@ -90,6 +90,15 @@ export function applyTappedTempo(
   return replaceWithEvenBeats(grid, { ...options, firstBeatMs }, BEATS_PER_BAR);
 }
 
+/** Takes the beats of `tracked`, and keeps the count and phrases of `grid`. */
+export function fitToTrackedBeats(grid: Grid, tracked: Grid): Grid {
+  const { bpm, beatTimesMs } = tracked;
+  const firstBeatMs =
+    beatTimesMs[getNearestBeatIndex(tracked, grid.firstBeatMs)];
+  const beats = { bpm, firstBeatMs, beatTimesMs };
+  return replaceBeats(grid, beats, BEATS_PER_MEASURE);
+}
+
 function getMidpointMs(beatTimesMs: number[], beatIndex: number): number {
   return Math.floor((beatTimesMs[beatIndex] + beatTimesMs[beatIndex + 1]) / 2);
 }

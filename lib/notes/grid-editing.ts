@@ -1,20 +1,35 @@
-import { atom } from "jotai";
+import { atom, type Getter } from "jotai";
 
 import type { Grid } from "@/lib/grid/grid";
 import { setMemo } from "@/lib/grid/memo-edits";
 import { replaceGrid } from "@/lib/grid/replace-grid";
 import { editLayoutAtom } from "@/lib/library/layout-history";
-import { getLayoutAtom, type SongLayout } from "@/lib/library/song-layout";
+import {
+  getGridAtom,
+  getLayoutAtom,
+  type SongLayout,
+} from "@/lib/library/song-layout";
+import { getSongAtom } from "@/lib/library/song-store";
 import { memoizeByKey } from "@/lib/storage/record-atom";
 
-export type GridEdit = (grid: Grid) => Grid;
+export type GridEdit = (grid: Grid, durationMs: number) => Grid;
+
+/** A video link's duration is 0 until its player has loaded, so the grid's own length counts too. */
+function getDurationMs(get: Getter, songId: string): number {
+  return Math.max(
+    get(getSongAtom(songId))?.durationMs ?? 0,
+    get(getGridAtom(songId))?.beatTimesMs.at(-1) ?? 0,
+  );
+}
 
 /** Applies `edit` as one undo step, keeping memos and keyframes at their moments. */
 export const editGridAtom = atom(
   null,
-  (_get, set, songId: string, edit: GridEdit) =>
+  (get, set, songId: string, edit: GridEdit) =>
     set(editLayoutAtom, songId, (layout) =>
-      layout.grid ? replaceGrid(layout, edit(layout.grid)) : layout,
+      layout.grid
+        ? replaceGrid(layout, edit(layout.grid, getDurationMs(get, songId)))
+        : layout,
     ),
 );
 
@@ -57,12 +72,12 @@ export const adjustGridAtom = atom(
     set,
     songId: string,
     adjustment: Adjustment,
-    createGrid: (baseGrid: Grid | null) => Grid | null,
+    createGrid: (baseGrid: Grid | null, durationMs: number) => Grid | null,
   ) => {
     const active = get(getActiveAdjustmentAtom(songId));
     const isRevision = active?.key === adjustment.key;
     const base = isRevision ? active.base : get(getLayoutAtom(songId));
-    const grid = createGrid(base.grid);
+    const grid = createGrid(base.grid, getDurationMs(get, songId));
     const edited = grid ? replaceGrid(base, grid) : base;
     if (isRevision) set(getLayoutAtom(songId), edited);
     else if (edited === base) return;

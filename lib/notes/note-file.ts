@@ -13,7 +13,6 @@ import { MAX_SONG_TITLE_LENGTH, type Song } from "@/lib/library/song";
 export const NOTE_FORMAT = "dancenote";
 export const NOTE_VERSION = 1;
 export const NOTE_MIME_TYPE = "application/vnd.conteo.dancenote+json";
-export const NOTE_UTI = "app.conteo.dancenote";
 export const MAX_NOTE_BYTE_COUNT = 2 * 1024 * 1024;
 export const MAX_SLOT_NAME_LENGTH = 40;
 

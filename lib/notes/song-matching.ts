@@ -1,4 +1,5 @@
 import type { Song } from "@/lib/library/song";
+import { foldSearchText } from "@/lib/library/song-search";
 
 import type { Note } from "./note-file";
 
@@ -17,11 +18,7 @@ export type SongMatch = {
 
 /** Character pairs compare titles in any script, including those without spaces. */
 function getBigrams(title: string): Set<string> {
-  const text = ` ${title} `
-    .normalize("NFKD")
-    .toLowerCase()
-    .replace(/\p{M}/gu, "")
-    .replace(/[^\p{L}\p{N}]+/gu, " ");
+  const text = ` ${foldSearchText(title)} `.replace(/[^\p{L}\p{N}]+/gu, " ");
   return new Set(
     Array.from({ length: text.length - 1 }, (_, index) =>
       text.slice(index, index + 2),

@@ -1,3 +1,5 @@
 import type { NotesServices } from "@/lib/services/groups/notes";
 
-export const notesServices: NotesServices = {};
+import { browserShareSheet } from "../share-sheet";
+
+export const notesServices: NotesServices = { shareSheet: browserShareSheet };

@@ -1,1 +1,3 @@
-export type NotesServices = object;
+import type { ShareSheet } from "@/lib/services/share-sheet";
+
+export type NotesServices = { shareSheet: ShareSheet };

@@ -1,0 +1,1 @@
+export { ImportNoteScreen as default } from "@/components/notes/ImportNoteScreen";
