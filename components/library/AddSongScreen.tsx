@@ -1,10 +1,9 @@
-import { Redirect, router } from "expo-router";
+import { Redirect, router, useIsFocused } from "expo-router";
 import { useAtomValue, useSetAtom } from "jotai";
 import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { DanceStyle } from "@/lib/grid/grid";
-import type { ImportResult } from "@/lib/library/import-song-file";
 import {
   addSongRequestAtom,
   type AddSongRequest,
@@ -26,20 +25,23 @@ function SongImport({ request }: { request: AddSongRequest }): ReactNode {
   const setRequest = useSetAtom(addSongRequestAtom);
   const showToast = useSetAtom(toastAtom);
   const [style, setStyle] = useState<DanceStyle>();
-  const { progress, failure } = useSongImport(request, style, openImportedSong);
+  const { progress, result, failure } = useSongImport(request, style);
+  const isFocused = useIsFocused();
 
   useEffect(
     () => () => setRequest((current) => (current === request ? null : current)),
     [request, setRequest],
   );
 
-  function openImportedSong({ songId, isNew }: ImportResult): void {
-    if (!isNew && !request.expectedFingerprint) {
+  // A note opened from another app can cover this screen; `replace` would then close that one.
+  useEffect(() => {
+    if (!result || !isFocused) return;
+    if (request.returnTo) router.dismissTo(request.returnTo);
+    else router.replace(`/song/${result.songId}`);
+    if (!result.isNew && !request.expectedFingerprint) {
       showToast({ message: t("library.import.alreadyAdded") });
     }
-    if (request.returnTo) router.dismissTo(request.returnTo);
-    else router.replace(`/song/${songId}`);
-  }
+  }, [result, isFocused, request, showToast, t]);
 
   if (failure) return <ImportFailureView request={request} failure={failure} />;
   return (

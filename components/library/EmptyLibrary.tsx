@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { useSetAtom } from "jotai";
 import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { Card, Divider } from "@/components/ui/Card";
@@ -46,10 +46,15 @@ export function EmptyLibrary(): ReactNode {
                 subtitle={`${t(`common.style.${style}`)} · ${formatBpm(grid.bpm)}`}
                 value={formatDuration(durationMs)}
                 leading={
-                  <SongArtwork
-                    song={{ fingerprint, media: { type: "sample", sampleId } }}
-                    size={44}
-                  />
+                  <View style={styles.cover}>
+                    <SongArtwork
+                      song={{
+                        fingerprint,
+                        media: { type: "sample", sampleId },
+                      }}
+                      size={44}
+                    />
+                  </View>
                 }
                 onPress={() => openSample(sampleId)}
               />
@@ -70,5 +75,6 @@ export function EmptyLibrary(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  cover: { marginVertical: 5 },
   samplesButton: { margin: spacing.md, marginTop: spacing.xxs },
 });

@@ -20,7 +20,7 @@ import { icons } from "@/lib/theme/icons";
 import { spacing } from "@/lib/theme/tokens";
 import { goBack } from "@/lib/ui/navigation";
 
-import { ADD_SONG_TUTORIAL } from "./tutorials";
+import { IMPORT_FAILURE_TUTORIAL } from "./tutorials";
 import { UnreadableFileArtwork } from "./UnreadableFileArtwork";
 
 type ImportFailureViewProps = {
@@ -57,7 +57,7 @@ export function ImportFailureView({
       header={
         <ScreenHeader
           title={t("library.add.title")}
-          tutorial={ADD_SONG_TUTORIAL}
+          tutorial={IMPORT_FAILURE_TUTORIAL}
         />
       }
       footer={footer}

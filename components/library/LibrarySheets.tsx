@@ -22,7 +22,7 @@ export function LibrarySheets(): ReactNode {
     case "rename":
       return <RenameSongSheet song={sheet.song} onClose={closeSheet} />;
     case "delete":
-      return <DeleteSongSheet song={sheet.song} onClose={closeSheet} />;
+      return <DeleteSongSheet songId={sheet.songId} onClose={closeSheet} />;
     case "missingAudio":
       return <MissingAudioSheet song={sheet.song} onClose={closeSheet} />;
     default:

@@ -27,13 +27,9 @@ export function useDescribeSong(): (song: Song) => string {
   };
 }
 
-export function SongFacts({
-  song,
-  color,
-}: {
-  song: Song;
-  color: string;
-}): ReactNode {
+type SongFactsProps = { song: Song; color: string; suffix?: string };
+
+export function SongFacts({ song, color, suffix }: SongFactsProps): ReactNode {
   const describeSong = useDescribeSong();
   return (
     <View style={styles.row}>
@@ -43,7 +39,7 @@ export function SongFacts({
         color={color}
       />
       <Text variant="bodySmall" style={[styles.text, { color }]}>
-        {describeSong(song)}
+        {suffix ? `${describeSong(song)} · ${suffix}` : describeSong(song)}
       </Text>
     </View>
   );

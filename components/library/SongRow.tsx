@@ -21,6 +21,7 @@ import { radius, spacing } from "@/lib/theme/tokens";
 import { SongArtwork } from "./SongArtwork";
 import { SongFacts, useDescribeSong } from "./SongFacts";
 import { SongMenuButton } from "./SongMenuButton";
+import { UnreadableSongRow } from "./UnreadableSongRow";
 
 const COVER_SIZE = 56;
 const MENU_CLEARANCE = 28;
@@ -39,7 +40,7 @@ export const SongRow = memo(function SongRow({
   const openSheet = useSetAtom(librarySheetAtom);
   const openSong = useOpenSong();
   const describeSong = useDescribeSong();
-  if (!song) return null;
+  if (!song) return <UnreadableSongRow songId={songId} />;
 
   const lastPlayed = song.lastPlayedAt
     ? formatDay(song.lastPlayedAt)
@@ -75,7 +76,11 @@ export const SongRow = memo(function SongRow({
             )}
           </View>
           <View style={styles.details}>
-            <SongFacts song={song} color={colors.textSecondary} />
+            <SongFacts
+              song={song}
+              suffix={isLocked && song.lastPlayedAt ? lastPlayed : undefined}
+              color={colors.textSecondary}
+            />
             {song.gridSummary && (
               <PhraseStrip
                 phraseBeatCounts={song.gridSummary.phraseBeatCounts}

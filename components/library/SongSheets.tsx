@@ -1,4 +1,4 @@
-import { useSetAtom } from "jotai";
+import { useAtomValue, useSetAtom } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -10,7 +10,11 @@ import { TextPromptSheet } from "@/components/ui/TextPromptSheet";
 import { librarySheetAtom } from "@/lib/library/library-sheet";
 import { MAX_SONG_TITLE_LENGTH, type Song } from "@/lib/library/song";
 import { removeSongFiles } from "@/lib/library/song-files";
-import { removeSongAtom, updateSongAtom } from "@/lib/library/song-store";
+import {
+  getSongAtom,
+  removeSongAtom,
+  updateSongAtom,
+} from "@/lib/library/song-store";
 import { normalizeSongTitle } from "@/lib/library/song-title";
 import { useAddSongFile } from "@/lib/library/use-add-song-file";
 import { useServices } from "@/lib/services/services";
@@ -22,7 +26,7 @@ import { useDescribeSong } from "./SongFacts";
 const DELETE_BODY_KEYS = {
   audioFile: "library.delete.fileBody",
   videoFile: "library.delete.fileBody",
-  videoLink: "library.delete.videoBody",
+  videoLink: "library.delete.body",
   sample: "library.delete.sampleBody",
 } as const;
 
@@ -44,7 +48,7 @@ export function SongMenuSheet({ song, onClose }: SongSheetProps): ReactNode {
           title={t("common.delete")}
           icon={icons.delete}
           tint="danger"
-          onPress={() => openSheet({ type: "delete", song })}
+          onPress={() => openSheet({ type: "delete", songId: song.id })}
         />
       </ListCard>
     </Sheet>
@@ -72,7 +76,14 @@ export function RenameSongSheet({ song, onClose }: SongSheetProps): ReactNode {
   );
 }
 
-export function DeleteSongSheet({ song, onClose }: SongSheetProps): ReactNode {
+export function DeleteSongSheet({
+  songId,
+  onClose,
+}: {
+  songId: string;
+  onClose: () => void;
+}): ReactNode {
+  const song = useAtomValue(getSongAtom(songId));
   const { t } = useTranslation();
   const { fileStore } = useServices();
   const removeSong = useSetAtom(removeSongAtom);
@@ -80,8 +91,8 @@ export function DeleteSongSheet({ song, onClose }: SongSheetProps): ReactNode {
 
   function deleteSong(): void {
     // Records go first: the next start removes any file that this call leaves.
-    removeSong(song.id);
-    void removeSongFiles(fileStore, song.id);
+    removeSong(songId);
+    void removeSongFiles(fileStore, songId);
     showToast({ message: t("library.delete.done") });
     onClose();
   }
@@ -89,8 +100,8 @@ export function DeleteSongSheet({ song, onClose }: SongSheetProps): ReactNode {
   return (
     <ConfirmSheet
       title={t("library.delete.title")}
-      overline={song.title}
-      body={t(DELETE_BODY_KEYS[song.media.type])}
+      overline={song?.title}
+      body={t(song ? DELETE_BODY_KEYS[song.media.type] : "library.delete.body")}
       confirmLabel={t("common.delete")}
       isDestructive
       onConfirm={deleteSong}

@@ -1,5 +1,5 @@
 import { icons } from "@/lib/theme/icons";
-import type { Tutorial } from "@/lib/tutorial/tutorial";
+import type { Tutorial, TutorialStep } from "@/lib/tutorial/tutorial";
 
 export const ADD_BUTTON_TARGET = "library.add";
 export const STYLE_CONTROL_TARGET = "addSong.style";
@@ -22,15 +22,17 @@ export const LIBRARY_TUTORIAL: Tutorial = {
   ],
 };
 
+const IMPORT_STEP: TutorialStep = {
+  icon: icons.countOne,
+  titleKey: "library.tutorial.importTitle",
+  bodyKey: "library.tutorial.importBody",
+};
+
 export const ADD_SONG_TUTORIAL: Tutorial = {
   id: "addSong",
   nameKey: "library.add.title",
   steps: [
-    {
-      icon: icons.countOne,
-      titleKey: "library.tutorial.importTitle",
-      bodyKey: "library.tutorial.importBody",
-    },
+    IMPORT_STEP,
     {
       target: STYLE_CONTROL_TARGET,
       icon: icons.music,
@@ -38,4 +40,10 @@ export const ADD_SONG_TUTORIAL: Tutorial = {
       bodyKey: "library.tutorial.styleBody",
     },
   ],
+};
+
+/** The failure view has no style control to point at. */
+export const IMPORT_FAILURE_TUTORIAL: Tutorial = {
+  ...ADD_SONG_TUTORIAL,
+  steps: [IMPORT_STEP],
 };

@@ -14,6 +14,7 @@ import {
   writePlaybackCopy,
   type PlaybackCopyWriter,
 } from "./playback-copy-writer";
+import { retryAfterBackground } from "./retry-after-background";
 import type { Song } from "./song";
 import { SongFileError } from "./song-file-error";
 
@@ -110,7 +111,9 @@ export async function analyzeImportedFile(
   song: ImportedSong,
   options: ImportOptions,
 ): Promise<ImportAnalysis> {
-  const features = await extractFeatures(services, song, options);
+  const features = await retryAfterBackground(() =>
+    extractFeatures(services, song, options),
+  );
   const { durationMs } = features;
   if (durationMs === 0) throw new SongFileError("empty");
   if (durationMs < MIN_DURATION_MS) throw new SongFileError("tooShort");

@@ -2,11 +2,9 @@ import { atom } from "jotai";
 
 import type { Song } from "./song";
 
-export type LibrarySheet =
+type LibrarySheet =
   | { type: "add" }
-  | {
-      type: "menu" | "rename" | "delete" | "exportNotes" | "missingAudio";
-      song: Song;
-    };
+  | { type: "delete" | "exportNotes"; songId: string }
+  | { type: "menu" | "rename" | "missingAudio"; song: Song };
 
 export const librarySheetAtom = atom<LibrarySheet | null>(null);

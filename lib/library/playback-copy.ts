@@ -7,6 +7,7 @@ import {
   type JobOptions,
 } from "./decode-audio";
 import { getPlaybackCopyFile, writePlaybackCopy } from "./playback-copy-writer";
+import { retryAfterBackground } from "./retry-after-background";
 import type { Song } from "./song";
 import { reserveSongFiles } from "./song-files";
 
@@ -23,15 +24,14 @@ export function ensurePlaybackCopy(
   return reserveSongFiles(song.id, async () => {
     const file = getPlaybackCopyFile(song.id);
     if ((await fileStore.getByteCount(file)) === null) {
-      await writePlaybackCopy(
-        fileStore,
-        song.id,
-        ({ reserveSpace, appendPcm }) =>
+      await retryAfterBackground(() =>
+        writePlaybackCopy(fileStore, song.id, ({ reserveSpace, appendPcm }) =>
           decodeSong(services, song, {
             ...options,
             onDuration: reserveSpace,
             onChunk: ({ wavBytes }) => appendPcm(wavBytes),
           }),
+        ),
       );
     }
     await trimAudioCache(fileStore, song.id);

@@ -13,7 +13,7 @@ import {
   type ImportRequest,
   type ImportResult,
 } from "./import-song-file";
-import type { SongFileError, SongFileFailure } from "./song-file-error";
+import { SongFileError, type SongFileFailure } from "./song-file-error";
 
 export type TimedImportProgress = ImportProgress & {
   remainingSeconds: number | null;
@@ -21,6 +21,7 @@ export type TimedImportProgress = ImportProgress & {
 
 type SongImport = {
   progress: TimedImportProgress;
+  result: ImportResult | null;
   failure: SongFileFailure | null;
 };
 
@@ -48,14 +49,13 @@ function selectProgress(
 export function useSongImport(
   request: ImportRequest,
   style: DanceStyle | undefined,
-  onImported: (result: ImportResult) => void,
 ): SongImport {
   const services = useServices();
   const store = useStore();
   const [progress, setProgress] = useState(INITIAL_PROGRESS);
   const [failure, setFailure] = useState<SongFileFailure | null>(null);
+  const [result, setResult] = useState<ImportResult | null>(null);
   const getStyle = useEffectEvent(() => style);
-  const handleImported = useEffectEvent(onImported);
 
   useEffect(() => {
     const controller = new AbortController();
@@ -75,15 +75,14 @@ export function useSongImport(
       onProgress,
       getStyle: () => getStyle(),
     })
-      .then(
-        (result) => {
-          if (!signal.aborted) handleImported(result);
-        },
-        (error: SongFileError) => setFailure(error.failure),
+      .then(setResult, (error) =>
+        setFailure(
+          error instanceof SongFileError ? error.failure : "unreadable",
+        ),
       )
       .finally(() => services.filePicker.releaseFile(request.file));
     return () => controller.abort();
   }, [services, store, request]);
 
-  return { progress, failure };
+  return { progress, result, failure };
 }
