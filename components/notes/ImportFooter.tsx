@@ -39,7 +39,7 @@ export function ImportFooter({
   const freeNumber = getFreeSlotNumbers(slots).at(0);
 
   function saveToSlot(slotNumber: number, layout: NoteLayout): void {
-    const name = note.slotName.trim() || t("notes.import.defaultName");
+    const name = note.slotName || t("notes.import.defaultName");
     runAction((store) => {
       store.set(
         importToSlotAtom,

@@ -53,7 +53,7 @@ export function NotePreviewCard({ note }: { note: Note }): ReactNode {
             color="white"
             style={styles.name}
           >
-            {note.slotName.trim() || t("notes.import.defaultName")}
+            {note.slotName || t("notes.import.defaultName")}
           </Text>
           <Text variant="bodySmallStrong" color="white" numberOfLines={3}>
             {note.title}

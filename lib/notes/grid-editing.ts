@@ -1,5 +1,6 @@
 import { atom, type Getter } from "jotai";
 
+import { getLastBeatMs } from "@/lib/grid/beat-times";
 import type { Grid } from "@/lib/grid/grid";
 import { setMemo } from "@/lib/grid/memo-edits";
 import { replaceGrid } from "@/lib/grid/replace-grid";
@@ -16,9 +17,10 @@ export type GridEdit = (grid: Grid, durationMs: number) => Grid;
 
 /** A video link's duration is 0 until its player has loaded, so the grid's own length counts too. */
 function getDurationMs(get: Getter, songId: string): number {
+  const grid = get(getGridAtom(songId));
   return Math.max(
     get(getSongAtom(songId))?.durationMs ?? 0,
-    get(getGridAtom(songId))?.beatTimesMs.at(-1) ?? 0,
+    grid ? getLastBeatMs(grid) : 0,
   );
 }
 

@@ -1,3 +1,4 @@
+import { getLastBeatMs } from "@/lib/grid/beat-times";
 import { findLastIndexAtMost, getNearestBeatIndex } from "@/lib/grid/counting";
 import type { Grid } from "@/lib/grid/grid";
 import { GridCapacityError, replaceGrid } from "@/lib/grid/replace-grid";
@@ -43,9 +44,7 @@ function refineOffset(
   const { beatTimesMs } = target;
   const errorsMs = sampleTimesMs
     .map((timeMs) => timeMs + offsetMs)
-    .filter(
-      (ms) => ms >= beatTimesMs[0] && ms <= beatTimesMs[beatTimesMs.length - 1],
-    )
+    .filter((ms) => ms >= beatTimesMs[0] && ms <= getLastBeatMs(target))
     .map((ms) => beatTimesMs[getNearestBeatIndex(target, ms)] - ms)
     .sort((a, b) => a - b);
   if (errorsMs.length * 2 < sampleTimesMs.length) return null;
@@ -69,12 +68,8 @@ function findAlignments(source: Grid, target: Grid): Alignment[] {
 
 /** The offsets of copies that differ only at the end, only at the start, or only in silence. */
 function predictOffsetsMs(source: Recording, target: Recording): number[] {
-  const sourceTimesMs = source.grid.beatTimesMs;
-  const targetTimesMs = target.grid.beatTimesMs;
-  const firstOffsetMs = targetTimesMs[0] - sourceTimesMs[0];
-  const lastOffsetMs =
-    targetTimesMs[targetTimesMs.length - 1] -
-    sourceTimesMs[sourceTimesMs.length - 1];
+  const firstOffsetMs = target.grid.beatTimesMs[0] - source.grid.beatTimesMs[0];
+  const lastOffsetMs = getLastBeatMs(target.grid) - getLastBeatMs(source.grid);
   const hasSameSpan =
     Math.abs(firstOffsetMs - lastOffsetMs) <= PREDICTION_TOLERANCE_MS;
   return [
@@ -153,10 +148,7 @@ export function fitNoteToSong(
   const isSameCopy = note.fingerprint === song.fingerprint;
   // A video link's duration is 0 until its player has loaded.
   const durationMs = song.durationMs || Infinity;
-  if (
-    isSameCopy &&
-    grid.beatTimesMs[grid.beatTimesMs.length - 1] <= durationMs
-  ) {
+  if (isSameCopy && getLastBeatMs(grid) <= durationMs) {
     return { layout, offsetMs: 0 };
   }
   const offsetMs = isSameCopy

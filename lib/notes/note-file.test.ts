@@ -60,6 +60,11 @@ test("moves a firstBeatMs that is not a 1 to the 1 of its bar", () => {
   expect(parseNote(text).grid.firstBeatMs).toBe(4000);
 });
 
+test("puts a slot name with control characters on one line", () => {
+  const text = serializeWith({ slotName: "Footwork\r\ndrill\0" });
+  expect(parseNote(text).slotName).toBe("Footwork drill");
+});
+
 const memo = { beatIndex: 1, text: "Turn" };
 
 test.each([

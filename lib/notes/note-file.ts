@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { formationSchema } from "@/lib/formation/formation";
+import { getLastBeatMs } from "@/lib/grid/beat-times";
 import {
   createTextSchema,
   danceStyleSchema,
@@ -11,7 +12,7 @@ import { anchorGridAt } from "@/lib/grid/phrases";
 import { MAX_SONG_TITLE_LENGTH, type Song } from "@/lib/library/song";
 
 export const NOTE_FORMAT = "dancenote";
-export const NOTE_VERSION = 1;
+const NOTE_VERSION = 1;
 export const NOTE_MIME_TYPE = "application/vnd.conteo.dancenote+json";
 export const MAX_NOTE_BYTE_COUNT = 2 * 1024 * 1024;
 export const MAX_SLOT_NAME_LENGTH = 40;
@@ -20,6 +21,12 @@ const MAX_FINGERPRINT_LENGTH = 64;
 /** Half a beat at 240 BPM. A grid that is denser on average was not made for music. */
 const MIN_MEAN_BEAT_MS = 125;
 const BYTE_ORDER_MARK = /^\uFEFF/;
+const CONTROL_CHARACTERS = /[\u0000-\u001F\u007F-\u009F]+/g;
+
+/** Titles and slot names show on one line, and the server refuses control characters in them. */
+function toSingleLine(text: string): string {
+  return text.replace(CONTROL_CHARACTERS, " ").trim();
+}
 
 /** What a slot holds: a song's layout that has a grid. */
 export const noteLayoutSchema = z.object({
@@ -35,8 +42,8 @@ const headerSchema = z.object({
 
 const noteSchema = z.object({
   fingerprint: z.string().min(1).max(MAX_FINGERPRINT_LENGTH),
-  title: createTextSchema(MAX_SONG_TITLE_LENGTH),
-  slotName: createTextSchema(MAX_SLOT_NAME_LENGTH),
+  title: createTextSchema(MAX_SONG_TITLE_LENGTH).overwrite(toSingleLine),
+  slotName: createTextSchema(MAX_SLOT_NAME_LENGTH).overwrite(toSingleLine),
   style: danceStyleSchema,
   durationMs: z.int().nonnegative(),
   ...noteLayoutSchema.shape,
@@ -95,7 +102,7 @@ function assertSupportedHeader(json: unknown): void {
 /** Checks what relates one field to another. `memos` are sorted. */
 function assertConsistentLayout({ grid, memos, formation }: NoteLayout): void {
   const beatCount = grid.beatTimesMs.length;
-  const spanMs = grid.beatTimesMs[beatCount - 1] - grid.beatTimesMs[0];
+  const spanMs = getLastBeatMs(grid) - grid.beatTimesMs[0];
   if (spanMs < (beatCount - 1) * MIN_MEAN_BEAT_MS) {
     throw new NoteError("damaged", `${beatCount} beats span ${spanMs} ms`);
   }
