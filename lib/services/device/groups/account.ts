@@ -1,3 +1,11 @@
 import type { AccountServices } from "@/lib/services/groups/account";
 
-export const accountServices: AccountServices = {};
+import { deviceBilling } from "../billing";
+import { devicePasskeys } from "../passkeys";
+import { createDeviceTokenStore } from "../token-store";
+
+export const accountServices: AccountServices = {
+  billing: deviceBilling,
+  passkeys: devicePasskeys,
+  tokenStore: createDeviceTokenStore(),
+};
