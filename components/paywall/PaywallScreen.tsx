@@ -1,0 +1,99 @@
+import { useAtomValue, useSetAtom } from "jotai";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Banner } from "@/components/ui/Banner";
+import { useResumeRequest } from "@/lib/account/use-resume-request";
+import type { ProductId } from "@/lib/plan/entitlement";
+import { isProAtom } from "@/lib/plan/plan-store";
+import { useCheckout, useProducts } from "@/lib/plan/use-checkout";
+import { paywallRequestAtom } from "@/lib/plan/use-plan-gate";
+import { createThemedStyles } from "@/lib/theme/theme";
+import { radius, spacing } from "@/lib/theme/tokens";
+import { toastAtom } from "@/lib/ui/toast";
+
+import { PaywallFooter } from "./PaywallFooter";
+import { PaywallHero } from "./PaywallHero";
+import { PlanComparison } from "./PlanComparison";
+import { ProductOption } from "./ProductOption";
+
+export function PaywallScreen(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const showToast = useSetAtom(toastAtom);
+  const request = useResumeRequest(
+    paywallRequestAtom,
+    useAtomValue(isProAtom),
+    () => showToast({ message: t("plan.paywall.success") }),
+  );
+  const checkout = useCheckout();
+  const { data: products = [], isFetching, refetch } = useProducts();
+  const [selectedId, setSelectedId] = useState<ProductId>("annual");
+  const selectedProduct =
+    products.find(({ id }) => id === selectedId) ?? products.at(0);
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <PaywallHero reason={request?.reason ?? "upgrade"} />
+        <View style={styles.panel}>
+          <PlanComparison />
+          <View
+            role="radiogroup"
+            aria-label={t("plan.name")}
+            style={styles.products}
+          >
+            {products.map((product) => (
+              <ProductOption
+                key={product.id}
+                product={product}
+                monthlyProduct={products.find(({ id }) => id === "monthly")}
+                isSelected={product === selectedProduct}
+                disabled={checkout.runningAction !== null}
+                onPress={() => setSelectedId(product.id)}
+              />
+            ))}
+          </View>
+          {!selectedProduct && isFetching && (
+            <ActivityIndicator
+              aria-label={t("common.loading")}
+              style={styles.spinner}
+            />
+          )}
+          {!selectedProduct && !isFetching && (
+            <Banner
+              message={t("plan.storeUnavailable")}
+              action={{
+                label: t("common.retry"),
+                onPress: () => void refetch(),
+              }}
+            />
+          )}
+        </View>
+      </ScrollView>
+      <PaywallFooter product={selectedProduct} checkout={checkout} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.brand },
+    content: { flexGrow: 1 },
+    panel: {
+      flexGrow: 1,
+      gap: spacing.md,
+      marginTop: -radius.sheet,
+      padding: spacing.lg,
+      paddingBottom: spacing.xs,
+      borderTopLeftRadius: radius.sheet,
+      borderTopRightRadius: radius.sheet,
+      backgroundColor: colors.background,
+    },
+    products: { gap: spacing.sm },
+    spinner: { padding: spacing.xl },
+  }),
+);
