@@ -42,6 +42,7 @@ POST_ROW: Bundle[Any] = Bundle(
     col(Attachment.summary),
 )
 IS_AUTHOR = col(User.id) == Post.author_id
+IS_ATTACHMENT = col(Attachment.id) == Post.attachment_id
 IS_VISIBLE = and_(
     col(Post.crew_id) == bindparam("crew_id"),
     ~col(Post.hidden),
@@ -49,7 +50,9 @@ IS_VISIBLE = and_(
 )
 CURSOR = bindparam("cursor", type_=BigInteger)
 
-SELECT_POSTS = select(POST_ROW).select_from(Post).join(User, IS_AUTHOR).outerjoin(Attachment)
+SELECT_POSTS = (
+    select(POST_ROW).select_from(Post).join(User, IS_AUTHOR).outerjoin(Attachment, IS_ATTACHMENT)
+)
 SELECT_POST = SELECT_POSTS.where(col(Post.id) == bindparam("post_id"))
 SELECT_UNHIDDEN_POST = SELECT_POST.where(~col(Post.hidden))
 SELECT_POST_PAGE = (
@@ -97,7 +100,7 @@ SELECT_THREAD_PAGE = (
         ),
     )
     .join(User, IS_AUTHOR)
-    .outerjoin(Attachment, col(Attachment.id) == Post.attachment_id)
+    .outerjoin(Attachment, IS_ATTACHMENT)
     .order_by(THREADS.c.latest.desc())
 )
 

@@ -1,6 +1,5 @@
 """The moderators' endpoints. They take `ADMIN_TOKEN`, and never a user's session token."""
 
-import hmac
 from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
@@ -20,6 +19,7 @@ from conteo.crews.models import Attachment, Post
 from conteo.dependencies import AppServices, AppSettings, DatabaseSession
 from conteo.errors import ApiError, ErrorCode
 from conteo.grids.models import CommunityGrid
+from conteo.hashing import matches_secret
 from conteo.moderation.block_routes import UserId
 from conteo.moderation.models import Report, ReportStatus
 from conteo.moderation.schemas import AdminReport
@@ -38,8 +38,7 @@ async def require_admin_token(
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(admin_bearer)],
     settings: AppSettings,
 ) -> None:
-    expected = settings.admin_token.get_secret_value().encode()
-    if credentials is None or not hmac.compare_digest(credentials.credentials.encode(), expected):
+    if credentials is None or not matches_secret(credentials.credentials, settings.admin_token):
         raise create_unauthorized_error()
 
 

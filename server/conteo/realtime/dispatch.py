@@ -38,6 +38,7 @@ SELECT_RECIPIENTS = (
         and_(col(Membership.user_id).is_not(None), col(User.suspended_at).is_(None)),
         match_block(col(User.id), bindparam("author_id")),
     )
+    .select_from(AuthSession)
     .join(User)
     .outerjoin(
         Membership, and_(Membership.user_id == User.id, Membership.crew_id == bindparam("crew_id"))

@@ -15,6 +15,7 @@ from conteo.realtime.notifications import CHANNEL, NOTIFICATION_ADAPTER
 from conteo.realtime.schemas import CloseCode
 from conteo.realtime.subscriptions import SubscriptionRegistry
 
+LISTENER_APPLICATION_NAME = "conteo-realtime"
 RECONNECT_DELAY_SECONDS = 0.5
 # The connection only ever receives, so without keepalives a dead peer would go unnoticed.
 KEEPALIVE_INTERVAL_SECONDS = 10
@@ -29,6 +30,7 @@ async def listen_for_notifications(
     async with await psycopg.AsyncConnection.connect(
         url.render_as_string(hide_password=False),
         autocommit=True,
+        application_name=LISTENER_APPLICATION_NAME,
         connect_timeout=CONNECT_TIMEOUT_SECONDS,
         keepalives_idle=KEEPALIVE_INTERVAL_SECONDS,
         keepalives_interval=KEEPALIVE_INTERVAL_SECONDS,

@@ -53,6 +53,12 @@ def test_feed_carries_summary_of_attached_note(crew, owner, member):
     }
 
 
+def test_each_post_carries_only_its_own_note(crew, owner):
+    posts = [crew.create_note_post(owner), crew.create_post(owner), crew.create_note_post(owner)]
+    assert crew.read(owner, "/posts")["items"] == posts[::-1]
+    assert posts[1]["attachment"] is None
+
+
 @pytest.mark.parametrize(
     "content",
     [encode_note(), BOM_UTF8 + encode_note(), encode_note(audio="SUQzBAAA" * 1000)],

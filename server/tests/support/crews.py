@@ -10,6 +10,7 @@ from tests.support.notes import encode_note
 from tests.support.users import SignedInUser, create_bearer_headers
 
 ADMIN_HEADERS = create_bearer_headers(ADMIN_TOKEN)
+MARKER_TITLE = "Socket marker"
 VIDEO_ID = "k7Qe2mXb9Lw"
 GRID = {"videoId": VIDEO_ID, "bpm": 126, "firstBeatMs": 400, "phraseStarts": [0, 32, 68]}
 EVENT = {"title": "Showcase rehearsal", "startsAt": "2027-01-14T19:30:00Z", "place": "Studio Azul"}
@@ -73,7 +74,7 @@ class CrewClient:
             f"/crews/{self.id}/socket", headers=user.headers
         ) as socket:
             # Notifications arrive in order, so those of the test's set-up precede this one.
-            marker = self.create_event(user, title="Marker")
+            marker = self.create_event(user, title=MARKER_TITLE)
             while socket.receive_json().get("event") != marker:
                 pass
             yield socket
