@@ -35,7 +35,7 @@ export type Clock = {
   floorMs: number;
   /** The wall time that sound takes from the player to the ear. */
   delayMs: number;
-  pendingSeek: { originMs: number; deadlineMs: number } | null;
+  pendingSeek: { originMs: number; requestedAtMs: number } | null;
 };
 
 export const INITIAL_CLOCK: Clock = {
@@ -75,10 +75,14 @@ function wrapIntoLoop({ loop }: Clock, unwrappedMs: number): number {
   return loop.startMs + ((unwrappedMs - loop.startMs) % lengthMs);
 }
 
-/** Returns the song time that the user hears at the wall time `nowMs`. */
-export function getHeardTimeMs(clock: Clock, nowMs: number): number {
+/** Returns the song time that the user hears at the wall time `nowMs`, plus `leadMs`. */
+export function getHeardTimeMs(
+  clock: Clock,
+  nowMs: number,
+  leadMs = 0,
+): number {
   "worklet";
-  return wrapIntoLoop(clock, getUnwrappedHeardMs(clock, nowMs));
+  return wrapIntoLoop(clock, getUnwrappedHeardMs(clock, nowMs) + leadMs);
 }
 
 /** Returns the song time that the player has reached, which leads the heard time by the delay. */
@@ -121,10 +125,7 @@ export function seekClock(clock: Clock, nowMs: number, timeMs: number): Clock {
     anchorMs: timeMs,
     floorMs: timeMs,
     isRunning: false,
-    pendingSeek: {
-      originMs: clock.pendingSeek?.originMs ?? clock.reportedMs,
-      deadlineMs: nowMs + SEEK_TIMEOUT_MS,
-    },
+    pendingSeek: { originMs: clock.reportedMs, requestedAtMs: nowMs },
   };
 }
 
@@ -139,16 +140,34 @@ export function wrapClock(clock: Clock, nowMs: number, loop: TimeRange): Clock {
   };
 }
 
+/** Changes the loop of a player that keeps playing the same source. */
+export function setClockLoop(
+  clock: Clock,
+  nowMs: number,
+  loop: TimeRange | null,
+): Clock {
+  const updated = updateClock(clock, nowMs, { loop, wrapCount: 0 });
+  const wrappedMs = getWrappedLengthMs(clock, clock.wrapCount);
+  return {
+    ...updated,
+    anchorMs: updated.anchorMs - wrappedMs,
+    floorMs: updated.floorMs - wrappedMs,
+  };
+}
+
 function isFromBeforeSeek(
   clock: Clock,
   nowMs: number,
   timeMs: number,
 ): boolean {
   const { pendingSeek, reportedMs: targetMs } = clock;
+  if (!pendingSeek) return false;
+  const elapsedMs = nowMs - pendingSeek.requestedAtMs;
+  if (elapsedMs > SEEK_TIMEOUT_MS) return false;
+  const distanceMs = Math.abs(timeMs - targetMs);
   return (
-    pendingSeek !== null &&
-    nowMs < pendingSeek.deadlineMs &&
-    Math.abs(timeMs - pendingSeek.originMs) < Math.abs(timeMs - targetMs)
+    distanceMs > Math.abs(timeMs - pendingSeek.originMs) ||
+    distanceMs > MAX_JITTER_MS + elapsedMs * clock.rate
   );
 }
 

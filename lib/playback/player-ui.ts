@@ -6,6 +6,7 @@ export type PlayerSheet =
   | { type: "cellMenu"; beatIndex: number }
   | { type: "memo"; beatIndex: number }
   | { type: "phraseName"; phraseIndex: number }
+  | { type: "menu" }
   | { type: "tempo" }
   | { type: "noteSlots" }
   | { type: "practice" }

@@ -17,7 +17,8 @@ export type MediaStatus = {
   rate: number;
 };
 
-export type MediaErrorReason = "unreadable" | "diskFull";
+export type MediaErrorReason =
+  "unreadable" | "missing" | "diskFull" | "audioBusy";
 
 export class MediaError extends Error {
   constructor(
@@ -50,9 +51,4 @@ export type MediaPlayer = {
 export type VideoPlayer = MediaPlayer & {
   /** Draws the picture, filling its parent. It stays mounted until `release`. */
   View: ComponentType;
-};
-
-export type MediaPlayerServices = {
-  createAudioPlayer: (listener: MediaListener) => MediaPlayer;
-  createVideoFilePlayer: (listener: MediaListener) => VideoPlayer;
 };

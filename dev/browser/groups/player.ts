@@ -1,3 +1,11 @@
 import type { PlayerServices } from "@/lib/services/groups/player";
 
-export const playerServices: PlayerServices = {};
+import {
+  createBrowserAudioPlayer,
+  createBrowserVideoFilePlayer,
+} from "../media-players";
+
+export const playerServices: PlayerServices = {
+  createAudioPlayer: createBrowserAudioPlayer,
+  createVideoFilePlayer: createBrowserVideoFilePlayer,
+};

@@ -1,1 +1,6 @@
-export type PlayerServices = object;
+import type { MediaListener, MediaPlayer, VideoPlayer } from "../media-player";
+
+export type PlayerServices = {
+  createAudioPlayer: (listener: MediaListener) => MediaPlayer;
+  createVideoFilePlayer: (listener: MediaListener) => VideoPlayer;
+};

@@ -1,3 +1,9 @@
 import type { PlayerServices } from "@/lib/services/groups/player";
 
-export const playerServices: PlayerServices = {};
+import { createDeviceAudioPlayer } from "../audio-player";
+import { createDeviceVideoFilePlayer } from "../video-file-player";
+
+export const playerServices: PlayerServices = {
+  createAudioPlayer: createDeviceAudioPlayer,
+  createVideoFilePlayer: createDeviceVideoFilePlayer,
+};

@@ -1,0 +1,12 @@
+import { useAtom } from "jotai";
+import type { ReactNode } from "react";
+
+import { playerSheetAtom } from "@/lib/playback/player-ui";
+
+import { PlayerMenuSheet } from "./PlayerMenuSheet";
+
+export function PlayerSheets(): ReactNode {
+  const [sheet, setSheet] = useAtom(playerSheetAtom);
+  const close = () => setSheet(null);
+  return <>{sheet?.type === "menu" && <PlayerMenuSheet onClose={close} />}</>;
+}

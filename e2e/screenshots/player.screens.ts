@@ -1,0 +1,94 @@
+import { createGrid } from "@/test-support/create-grid";
+import { createSong } from "@/test-support/create-song";
+
+import { createSongFile } from "../support/audio-fixtures";
+import { addSampleSongs, importSong, openSong } from "../support/library";
+import { getButton, jumpToBar, waitForMedia } from "../support/player";
+import { seedRecords, test } from "../support/test";
+import { captureScreen } from "./capture";
+
+/** Reloads the Player with `records` in place of the song's own. */
+async function reloadWithRecords(page, songId, records) {
+  await page.goto("/");
+  await page.evaluate(
+    ([id, entries]) => {
+      for (const [name, value] of entries) {
+        localStorage.setItem(
+          `conteo\\song:${id}:${name}`,
+          JSON.stringify({ version: 1, value }),
+        );
+      }
+    },
+    [songId, Object.entries(records)],
+  );
+  await page.goto(`/song/${songId}`);
+}
+
+test("sample song", async ({ page }) => {
+  await addSampleSongs(page);
+  const songId = await openSong(page, "Luna de Papel");
+  await waitForMedia(page);
+  await captureScreen(page, "player-start");
+  await getButton(page, "Show tutorial").click();
+  await captureScreen(page, "player-tutorial");
+
+  const { beatTimesMs, phraseStarts } = await page.evaluate(
+    (id) => JSON.parse(localStorage.getItem(`conteo\\song:${id}:grid`)).value,
+    songId,
+  );
+  const getTimeMs = (beatOffset) => beatTimesMs[phraseStarts[2] + beatOffset];
+  const memos = [
+    { beatIndex: phraseStarts[2] - 4, text: "Spot turn" },
+    { beatIndex: phraseStarts[2], text: "Shadow hold" },
+    { beatIndex: phraseStarts[2] + 12, text: "Side body wave" },
+    { beatIndex: phraseStarts[2] + 16, text: "Cambré" },
+  ];
+  await reloadWithRecords(page, songId, {
+    memos,
+    playback: { positionMs: getTimeMs(12), speed: 1, loop: null },
+  });
+  await waitForMedia(page);
+  await captureScreen(page, "player-playing");
+  await getButton(page, "Full-screen count").click();
+  await captureScreen(page, "player-fullscreen");
+  await getButton(page, "Leave full screen").click();
+  await getButton(page, "More").click();
+  await captureScreen(page, "player-menu");
+
+  const loop = { startMs: getTimeMs(-16), endMs: getTimeMs(16) };
+  await reloadWithRecords(page, songId, {
+    playback: { positionMs: getTimeMs(-2), speed: 0.85, loop },
+  });
+  await waitForMedia(page);
+  await captureScreen(page, "player-loop-warning");
+  await getButton(page, "Full-screen count").click();
+  await captureScreen(page, "player-fullscreen-warning");
+});
+
+test("uncertain count and missing file", async ({ page }) => {
+  await page.goto("/");
+  const songId = await importSong(
+    page,
+    createSongFile("Timbal de Medianoche (en vivo desde el Malecón).mp3"),
+  );
+  await reloadWithRecords(page, songId, { "is-count-uncertain": true });
+  await waitForMedia(page);
+  await captureScreen(page, "player-uncertain");
+  await seedRecords(page, {
+    "song:lost:summary": createSong({ id: "lost" }),
+    "song:lost:grid": createGrid(),
+  });
+  await page.goto("/song/lost");
+  await getButton(page, "Try again").waitFor();
+  await captureScreen(page, "player-failed");
+});
+
+test("video file", async ({ page }) => {
+  await page.goto("/");
+  await importSong(page, createSongFile("Sensual turn combo.webm"));
+  await waitForMedia(page);
+  await jumpToBar(page, 3);
+  await captureScreen(page, "player-video");
+  await getButton(page, "Full-screen count").click();
+  await captureScreen(page, "player-video-fullscreen");
+});

@@ -1,0 +1,108 @@
+import { createVideoPlayer, VideoView } from "expo-video";
+import { StyleSheet } from "react-native";
+
+import type {
+  MediaListener,
+  MediaStatus,
+  VideoPlayer,
+} from "@/lib/services/media-player";
+
+import { createLoadWaiter, STATUS_INTERVAL_MS } from "./media-loading";
+
+export function createDeviceVideoFilePlayer(
+  listener: MediaListener,
+): VideoPlayer {
+  const player = createVideoPlayer(null);
+  player.timeUpdateEventInterval = STATUS_INTERVAL_MS / 1000;
+  player.preservesPitch = true;
+  player.audioMixingMode = "doNotMix";
+  player.staysActiveInBackground = true;
+  player.showNowPlayingNotification = true;
+
+  const loadWaiter = createLoadWaiter(
+    () => player.status === "readyToPlay",
+    listener,
+  );
+  let rate = 1;
+  let isPlaying = false;
+  let isBuffering = false;
+
+  function getState(): MediaStatus["state"] {
+    if (isPlaying) return "playing";
+    return isBuffering ? "buffering" : "paused";
+  }
+
+  function report(state: MediaStatus["state"], timeSeconds: number): void {
+    if (!Number.isFinite(timeSeconds)) return;
+    listener.onStatus({ state, positionMs: timeSeconds * 1000, rate });
+  }
+
+  /** On iOS, setting `playbackRate` starts a paused player. */
+  function applyRateIfPlaying(): void {
+    if (player.playing) player.playbackRate = rate;
+  }
+
+  const subscriptions = [
+    player.addListener("statusChange", ({ status, error }) => {
+      isBuffering = status === "loading";
+      if (status === "error") loadWaiter.fail(error?.message ?? status);
+      else loadWaiter.check();
+    }),
+    player.addListener("playingChange", (event) => {
+      isPlaying = event.isPlaying;
+      applyRateIfPlaying();
+      report(getState(), player.currentTime);
+    }),
+    player.addListener("timeUpdate", ({ currentTime }) => {
+      // Android also sends this event while paused.
+      if (isPlaying) report("playing", currentTime);
+    }),
+    player.addListener("playToEnd", () => report("ended", player.duration)),
+  ];
+
+  function seek(positionMs: number): void {
+    player.currentTime = positionMs / 1000;
+  }
+
+  return {
+    seek,
+
+    // A SurfaceView ignores the transform that mirrors the picture.
+    View: () => (
+      <VideoView
+        player={player}
+        nativeControls={false}
+        surfaceType="textureView"
+        style={StyleSheet.absoluteFill}
+      />
+    ),
+
+    async load({ uri, title }, positionMs) {
+      player.pause();
+      await Promise.all([
+        player.replaceAsync({ uri, metadata: { title } }),
+        loadWaiter.wait(),
+      ]);
+      seek(positionMs);
+    },
+
+    play() {
+      player.playbackRate = rate;
+      player.play();
+    },
+
+    pause: () => player.pause(),
+
+    async setRate(nextRate) {
+      rate = nextRate;
+      applyRateIfPlaying();
+      return rate;
+    },
+
+    release() {
+      for (const subscription of subscriptions) subscription.remove();
+      player.pause();
+      player.release();
+    },
+  };
+}
