@@ -11,11 +11,13 @@ import {
   missingSamplesAtom,
 } from "@/lib/library/sample-library";
 import { useAddSongFile } from "@/lib/library/use-add-song-file";
+import { usePickNoteFile } from "@/lib/notes/use-open-note";
 import { icons } from "@/lib/theme/icons";
 
 export function AddSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const addSongFile = useAddSongFile();
+  const pickNoteFile = usePickNoteFile();
   const missingSamples = useAtomValue(missingSamplesAtom);
   const addMissingSamples = useSetAtom(addMissingSamplesAtom);
 
@@ -42,6 +44,14 @@ export function AddSheet({ onClose }: { onClose: () => void }): ReactNode {
           tint="red"
           hasChevron
           onPress={() => closeAndRun(() => router.navigate("/add-video"))}
+        />
+        <ListRow
+          title={t("library.add.note")}
+          subtitle={t("library.add.noteHint")}
+          icon={icons.notes}
+          tint="teal"
+          hasChevron
+          onPress={() => closeAndRun(pickNoteFile)}
         />
         {missingSamples.length > 0 && (
           <ListRow

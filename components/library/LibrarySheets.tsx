@@ -1,6 +1,7 @@
 import { useAtom } from "jotai";
 import type { ReactNode } from "react";
 
+import { ExportNotesSheet } from "@/components/notes/ExportNotesSheet";
 import { librarySheetAtom } from "@/lib/library/library-sheet";
 
 import { AddSheet } from "./AddSheet";
@@ -23,6 +24,8 @@ export function LibrarySheets(): ReactNode {
       return <RenameSongSheet song={sheet.song} onClose={closeSheet} />;
     case "delete":
       return <DeleteSongSheet songId={sheet.songId} onClose={closeSheet} />;
+    case "exportNotes":
+      return <ExportNotesSheet songId={sheet.songId} onClose={closeSheet} />;
     case "missingAudio":
       return <MissingAudioSheet song={sheet.song} onClose={closeSheet} />;
     default:

@@ -17,6 +17,7 @@ import {
 } from "@/lib/library/song-store";
 import { normalizeSongTitle } from "@/lib/library/song-title";
 import { useAddSongFile } from "@/lib/library/use-add-song-file";
+import { getIsSongLockedAtom } from "@/lib/plan/plan-store";
 import { useServices } from "@/lib/services/services";
 import { icons } from "@/lib/theme/icons";
 import { toastAtom } from "@/lib/ui/toast";
@@ -35,6 +36,7 @@ type SongSheetProps = { song: Song; onClose: () => void };
 export function SongMenuSheet({ song, onClose }: SongSheetProps): ReactNode {
   const { t } = useTranslation();
   const describeSong = useDescribeSong();
+  const isLocked = useAtomValue(getIsSongLockedAtom(song.id));
   const openSheet = useSetAtom(librarySheetAtom);
   return (
     <Sheet title={song.title} overline={describeSong(song)} onClose={onClose}>
@@ -44,6 +46,14 @@ export function SongMenuSheet({ song, onClose }: SongSheetProps): ReactNode {
           icon={icons.edit}
           onPress={() => openSheet({ type: "rename", song })}
         />
+        {isLocked && (
+          <ListRow
+            title={t("library.menu.exportNotes")}
+            subtitle={t("library.menu.exportNotesHint")}
+            icon={icons.share}
+            onPress={() => openSheet({ type: "exportNotes", songId: song.id })}
+          />
+        )}
         <ListRow
           title={t("common.delete")}
           icon={icons.delete}

@@ -1,5 +1,3 @@
-import { createSong } from "@/test-support/create-song";
-
 import { createMediaFile, createSongFile } from "../support/audio-fixtures";
 import {
   addSampleSongs,
@@ -9,35 +7,9 @@ import {
   openSongMenu,
   pickSongFile,
 } from "../support/library";
+import { createSongRecords } from "../support/song-records";
 import { seedRecords, test } from "../support/test";
 import { captureScreen } from "./capture";
-
-const DAY_MS = 24 * 60 * 60 * 1000;
-
-function createSongRecords(titles) {
-  const songs = titles.map((title, index) =>
-    createSong({
-      id: `song-${index}`,
-      title,
-      fingerprint: String(index),
-      media:
-        index === 1
-          ? { type: "videoLink", videoId: "k7Qe2mXb9Lw" }
-          : { type: "audioFile", fileName: `song-${index}.mp3` },
-      lastPlayedAt: new Date(Date.now() - index * DAY_MS).toISOString(),
-      gridSummary: {
-        bpm: 128 - index,
-        phraseBeatCounts: [32, 32, 36, 64, 32, 32, 16, 32, 48],
-      },
-    }),
-  );
-  return {
-    "song-index": songs.map(({ id, isSample }) => ({ id, isSample })),
-    ...Object.fromEntries(
-      songs.map((song) => [`song:${song.id}:summary`, song]),
-    ),
-  };
-}
 
 test("empty library", async ({ page }) => {
   await page.goto("/");

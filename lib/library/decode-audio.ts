@@ -66,6 +66,7 @@ export async function decodeSong(
       if (durationMs > MAX_DURATION_MS) throw new SongFileError("tooLong");
       expectedDurationMs = durationMs;
       await onDuration?.(durationMs);
+      onProgress?.(0);
     },
     async onChunk(samples) {
       decodedMs += convertFramesToMs(samples.length / WAV_CHANNEL_COUNT);

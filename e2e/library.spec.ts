@@ -1,0 +1,69 @@
+import {
+  addSampleSongs,
+  getSongButton,
+  openAddSheet,
+  openSongMenu,
+} from "./support/library";
+import { createSongRecords } from "./support/song-records";
+import { expect, seedRecords, test } from "./support/test";
+
+test("a renamed song keeps its title after a restart", async ({ page }) => {
+  await addSampleSongs(page);
+  await openSongMenu(page, "Café y Canela");
+  await page.getByRole("button", { name: "Rename" }).click();
+  await page
+    .getByRole("textbox", { name: "Title" })
+    .fill("  Tuesday   <b>class</b> ");
+  await page.getByRole("button", { name: "Save" }).click();
+  await expect(getSongButton(page, "Tuesday <b>class</b>")).toBeVisible();
+  await page.reload();
+  await expect(getSongButton(page, "Tuesday <b>class</b>")).toBeVisible();
+});
+
+test("a sample is deleted after confirmation, and can be brought back", async ({
+  page,
+}) => {
+  const sample = getSongButton(page, "Luna de Papel");
+  await addSampleSongs(page);
+  await openSongMenu(page, "Luna de Papel");
+  await page.getByRole("button", { name: "Delete" }).click();
+  await page.getByRole("button", { name: "Cancel" }).click();
+  await expect(sample).toBeVisible();
+
+  await openSongMenu(page, "Luna de Papel");
+  await page.getByRole("button", { name: "Delete" }).click();
+  await expect(
+    page.getByRole("heading", { name: "Delete this song?" }),
+  ).toBeVisible();
+  await page.getByRole("button", { name: "Delete" }).click();
+  await expect(getSongButton(page, "Café y Canela")).toBeVisible();
+  await expect(sample).toBeHidden();
+
+  await openAddSheet(page);
+  await page
+    .getByRole("button", { name: "Try sample songs, Luna de Papel" })
+    .click();
+  await expect(sample).toBeVisible();
+});
+
+test("a Library of 500 songs renders one screenful, and search finds the last", async ({
+  page,
+}) => {
+  const titles = Array.from({ length: 499 }, (_, index) => `Song ${index}`);
+  await seedRecords(page, createSongRecords([...titles, "Corazón de Cuerda"]));
+  await page.goto("/");
+  await expect(getSongButton(page, "Song 1")).toBeVisible();
+  const rows = page.getByRole("button", { name: /^Options for / });
+  expect(await rows.count()).toBeLessThan(30);
+
+  const searchField = page.getByRole("textbox", { name: "Search songs" });
+  await searchField.fill("CORAZON");
+  await expect(getSongButton(page, "Corazón de Cuerda")).toBeVisible();
+  await expect(rows).toHaveCount(1);
+  await searchField.fill("merengue");
+  await expect(
+    page.getByRole("heading", { name: "No songs found" }),
+  ).toBeVisible();
+  await page.getByRole("button", { name: "Clear search" }).click();
+  await expect(getSongButton(page, "Song 1")).toBeVisible();
+});
