@@ -1,5 +1,6 @@
 """Settings, read from environment variables. docs/deployment.md describes each one."""
 
+import re
 from typing import Annotated, Literal, TypeVar
 from urllib.parse import urlsplit
 
@@ -27,6 +28,12 @@ def validate_origin(url: str) -> str:
     return f"{parts.scheme}://{parts.netloc.lower()}"
 
 
+def validate_database_url(url: SecretStr) -> SecretStr:
+    if not url.get_secret_value().startswith("postgres"):
+        raise ValueError("must be a postgresql:// URL")
+    return url
+
+
 Item = TypeVar("Item")
 CommaSeparated = Annotated[list[Item], NoDecode, BeforeValidator(split_commas)]
 Secret = Annotated[SecretStr, Field(min_length=MIN_SECRET_LENGTH)]
@@ -38,7 +45,7 @@ class EnvironmentSettings(BaseSettings):
 
 
 class DatabaseSettings(EnvironmentSettings):
-    database_url: SecretStr
+    database_url: Annotated[SecretStr, AfterValidator(validate_database_url)]
     database_pool_size: int = Field(default=10, ge=1)
 
 
@@ -54,9 +61,10 @@ class Settings(DatabaseSettings):
     blocked_words: CommaSeparated[str] = DEFAULT_BLOCKED_WORDS
 
     app_id: str = "app.conteo.mobile"
+    extra_app_ids: CommaSeparated[str] = []
     apple_team_id: str = Field(pattern=r"^[A-Z0-9]{10}$")
     android_certificate_fingerprints: CommaSeparated[CertificateFingerprint] = Field(min_length=1)
-    passkey_origin_pattern: str | None = None
+    passkey_origin_pattern: re.Pattern[str] | None = None
     app_store_url: str | None = None
 
     max_request_bytes: int = Field(default=3 * 1024 * 1024, ge=1)

@@ -4,6 +4,7 @@ from collections.abc import AsyncIterator
 from contextlib import aclosing, asynccontextmanager
 
 from fastapi import FastAPI
+from fastapi.staticfiles import StaticFiles
 
 from conteo import health
 from conteo.accounts.router import router as accounts_router
@@ -21,6 +22,7 @@ from conteo.realtime.lifespan import run_realtime
 from conteo.realtime.router import router as realtime_router
 from conteo.realtime.router import webhooks as realtime_webhooks
 from conteo.services import Services
+from conteo.site.pages import STATIC_DIRECTORY
 from conteo.site.router import router as site_router
 
 ROUTERS = (
@@ -59,6 +61,7 @@ def create_api() -> FastAPI:
     )
     for router in ROUTERS:
         app.include_router(router)
+    app.mount("/static", StaticFiles(directory=STATIC_DIRECTORY))
     add_error_handlers(app)
     return app
 

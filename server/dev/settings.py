@@ -1,3 +1,5 @@
+import re
+
 from pydantic import SecretStr
 
 from conteo.config import Settings
@@ -15,9 +17,10 @@ def create_settings(database_url: str, port: int = 8000) -> Settings:
         operator_name="Conteo Development",
         operator_email="support@example.com",
         moderator_emails=["moderator@example.com"],
+        extra_app_ids=["app.conteo.mobile.dev"],
         apple_team_id="TEAMID0000",
         android_certificate_fingerprints=[":".join(["AB"] * 32)],
-        passkey_origin_pattern=r"http://localhost:\d+",
+        passkey_origin_pattern=re.compile(r"http://localhost:\d+"),
         # End-to-end tests sign in hundreds of users from one address.
         sign_in_requests_per_ip_per_hour=100_000,
     )

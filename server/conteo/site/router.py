@@ -4,8 +4,11 @@ from fastapi import APIRouter
 
 from conteo.dependencies import AppSettings
 from conteo.schemas import ApiModel
+from conteo.site import associations, pages
 
 router = APIRouter(tags=["site"])
+router.include_router(associations.router)
+router.include_router(pages.router)
 
 
 class Operator(ApiModel):

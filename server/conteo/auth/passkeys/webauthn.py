@@ -3,7 +3,6 @@
 The options ask for no attestation, so the attestation statement is not evaluated.
 """
 
-import re
 import struct
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -97,7 +96,7 @@ def is_allowed_origin(settings: Settings, origin: str) -> bool:
     if origin in (ios_origin, *android_origins):
         return True
     pattern = settings.passkey_origin_pattern
-    return pattern is not None and re.fullmatch(pattern, origin) is not None
+    return pattern is not None and pattern.fullmatch(origin) is not None
 
 
 def verify_client_data(
