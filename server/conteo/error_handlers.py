@@ -2,6 +2,7 @@
 
 from http import HTTPStatus
 
+import structlog
 from fastapi import FastAPI
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -18,6 +19,8 @@ CODES_BY_STATUS: dict[int, ErrorCode] = {
     HTTPStatus.REQUEST_ENTITY_TOO_LARGE: ErrorCode.REQUEST_TOO_LARGE,
 }
 
+logger = structlog.get_logger()
+
 
 def create_error_response(error: ApiError) -> JSONResponse:
     # A validation message can quote a JSON key, which may be long or hold a lone surrogate.
@@ -29,6 +32,8 @@ def create_error_response(error: ApiError) -> JSONResponse:
 def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_: HTTPConnection, error: ApiError) -> JSONResponse:
+        if error.code.status >= HTTPStatus.INTERNAL_SERVER_ERROR:
+            logger.error("service_failed", reason=error.message, exc_info=error)
         return create_error_response(error)
 
     @app.exception_handler(HTTPException)

@@ -4,18 +4,16 @@ from http import HTTPStatus
 
 from fastapi import APIRouter
 from sqlalchemy.exc import IntegrityError
-from sqlmodel import col, delete, func, update
+from sqlmodel import col, func, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from conteo.accounts.deletion import delete_user
 from conteo.accounts.models import User
 from conteo.accounts.queries import read_account
 from conteo.accounts.schemas import Account, AccountUpdate, Counter
 from conteo.auth.dependencies import CurrentUser, create_unauthorized_error
-from conteo.auth.models import AuthSession
-from conteo.auth.sessions import revoke_auth_sessions
 from conteo.clock import get_now
 from conteo.config import Settings
-from conteo.crews.account_deletion import remove_user_content
 from conteo.dependencies import AppServices, AppSettings, DatabaseSession
 from conteo.errors import ApiError, ErrorCode
 from conteo.locales import resolve_locale
@@ -69,9 +67,7 @@ async def delete_account(
     user: CurrentUser, session: DatabaseSession, services: AppServices
 ) -> None:
     """Removes the profile, sessions, passkeys, posts, grids and stored files."""
-    await remove_user_content(session, services, user)
-    await revoke_auth_sessions(session, col(AuthSession.user_id) == user.id)
-    await session.exec(delete(User).where(col(User.id) == user.id))
+    await delete_user(session, services, user)
 
 
 @router.get("/counter")
