@@ -2,6 +2,8 @@ import Constants from "expo-constants";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AccountActions } from "@/components/account/AccountActions";
+import { AccountCard } from "@/components/account/AccountCard";
 import { TutorialTarget } from "@/components/tutorial/TutorialTarget";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
@@ -25,7 +27,6 @@ const TUTORIAL: Tutorial = {
       bodyKey: "settings.tutorial.countingBody",
     },
     {
-      target: "settings.help",
       icon: icons.guide,
       titleKey: "settings.tutorial.helpTitle",
       bodyKey: "settings.tutorial.helpBody",
@@ -46,6 +47,7 @@ export function SettingsScreen(): ReactNode {
         />
       }
     >
+      <AccountCard />
       <SectionHeader title={t("settings.sections.counting")} />
       <TutorialTarget name="settings.counting">
         <CountingSettings />
@@ -53,9 +55,8 @@ export function SettingsScreen(): ReactNode {
       <SectionHeader title={t("settings.sections.app")} />
       <AppSettings />
       <SectionHeader title={t("settings.sections.help")} />
-      <TutorialTarget name="settings.help">
-        <HelpSettings />
-      </TutorialTarget>
+      <HelpSettings />
+      <AccountActions />
       <Text variant="caption" color="textSecondary" isCentered>
         {t("settings.version", { version: Constants.expoConfig?.version })}
       </Text>

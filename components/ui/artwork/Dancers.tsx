@@ -3,12 +3,7 @@ import Svg, { Circle, Ellipse, Path } from "react-native-svg";
 
 export function Dancers({ height }: { height: number }): ReactNode {
   return (
-    <Svg
-      width={(height * 240) / 230}
-      height={height}
-      viewBox="0 0 240 230"
-      aria-hidden
-    >
+    <Svg width={height} height={height} viewBox="0 0 240 240" aria-hidden>
       <Path d="M51.7 124.1L36.5 173.2L51.5 178.8L72.3 131.9Z" fill="#182334" />
       <Circle cx="62" cy="128" r="11" fill="#182334" />
       <Circle cx="44" cy="176" r="8" fill="#182334" />
