@@ -74,3 +74,17 @@ export async function signIn(page, { email, handle }) {
   }
   await expect(page).not.toHaveURL(/sign-in|welcome/);
 }
+
+export async function openSettings(page) {
+  await page.getByRole("tab", { name: "Settings" }).click();
+}
+
+/** Signs out from the Settings tab. */
+export async function signOut(page) {
+  await page.getByRole("button", { name: "Sign out" }).click();
+  await page
+    .getByRole("dialog")
+    .getByRole("button", { name: "Sign out" })
+    .click();
+  await expect(page.getByRole("button", { name: /^Sign in, / })).toBeVisible();
+}
