@@ -11,13 +11,15 @@ import {
 } from "./support/account";
 import { addSampleSongs, getSongButton } from "./support/library";
 import { addVirtualAuthenticator } from "./support/passkeys";
+import { getButton } from "./support/player";
 import { expect, test } from "./support/test";
 import { API_URL } from "./support/urls";
 
 const SAMPLE_TITLE = "Luna de Papel";
 
-const getButton = (page, name) => page.getByRole("button", { name });
 const getSignInPrompt = (page) => getButton(page, /^Sign in, /);
+const getProfileRow = (page, { handle }) =>
+  getButton(page, new RegExp(`^@${handle}, `));
 const readToken = (page) =>
   page.evaluate(() => localStorage.getItem("session-token"));
 
@@ -52,7 +54,7 @@ test.describe("first launch", () => {
     await addSampleSongs(page);
 
     await page.goto("/settings");
-    await expect(getButton(page, `@${identity.handle}`)).toBeVisible();
+    await expect(getProfileRow(page, identity)).toBeVisible();
     const token = await readToken(page);
     expect(await getAccountStatus(token)).toBe(200);
 
@@ -85,7 +87,7 @@ test("refuses a wrong code, then takes one pasted with spaces", async ({
   await expect(page.getByText("Code not valid")).toBeVisible();
   await page.keyboard.insertText(`${code.slice(0, 3)} ${code.slice(3)}`);
 
-  await expect(getButton(page, `@${handle}`)).toBeVisible();
+  await expect(getProfileRow(page, { handle })).toBeVisible();
   await expect(page).toHaveURL(/settings/);
 });
 
@@ -136,7 +138,7 @@ test("a passkey signs in until it is removed", async ({ page }) => {
 
   await getSignInPrompt(page).click();
   await getButton(page, "Sign in with a passkey").click();
-  await getButton(page, `@${user.handle}`).click();
+  await getProfileRow(page, user).click();
   await expect(page.getByText(/^Last used /)).toBeVisible();
 
   await getButton(page, /^Remove passkey: /).click();

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { SongLockGuard } from "@/components/paywall/SongLockGuard";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { SheetHost } from "@/components/ui/SheetHost";
@@ -34,7 +35,9 @@ export function PlayerScreen(): ReactNode {
   const song = useAtomValue(getSongAtom(songId));
   if (song)
     return (
-      <OpenSong key={songId} songId={songId} isAutoplay={Boolean(autoplay)} />
+      <SongLockGuard songId={songId}>
+        <OpenSong key={songId} songId={songId} isAutoplay={Boolean(autoplay)} />
+      </SongLockGuard>
     );
   return (
     <Screen>

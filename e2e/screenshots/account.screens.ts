@@ -6,10 +6,9 @@ import {
   seedSession,
 } from "../support/account";
 import { addVirtualAuthenticator } from "../support/passkeys";
+import { getButton } from "../support/player";
 import { test } from "../support/test";
 import { captureScreen } from "./capture";
-
-const getButton = (page, name) => page.getByRole("button", { name });
 
 test.describe("first launch", () => {
   test.use({ records: { "is-onboarded": false } });
@@ -48,10 +47,10 @@ test("account", async ({ page }) => {
   await getButton(page, "Delete account").click();
   await captureScreen(page, "account-delete");
   await getButton(page, "Keep my account").click();
-  await getButton(page, "@lucia").click();
+  await getButton(page, /^@lucia/).click();
   await getButton(page, "Add a passkey").click();
-  await getButton(page, "Remove passkey").waitFor();
+  await getButton(page, /^Remove passkey/).waitFor();
   await captureScreen(page, "account-profile");
-  await getButton(page, "Handle").click();
+  await getButton(page, /^Handle/).click();
   await captureScreen(page, "account-edit-handle");
 });
