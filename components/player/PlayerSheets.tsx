@@ -1,6 +1,7 @@
 import { useAtom } from "jotai";
 import type { ReactNode } from "react";
 
+import { NoteSheets } from "@/components/notes/NoteSheets";
 import { playerSheetAtom } from "@/lib/playback/player-ui";
 
 import { PlayerMenuSheet } from "./PlayerMenuSheet";
@@ -8,5 +9,10 @@ import { PlayerMenuSheet } from "./PlayerMenuSheet";
 export function PlayerSheets(): ReactNode {
   const [sheet, setSheet] = useAtom(playerSheetAtom);
   const close = () => setSheet(null);
-  return <>{sheet?.type === "menu" && <PlayerMenuSheet onClose={close} />}</>;
+  return (
+    <>
+      <NoteSheets />
+      {sheet?.type === "menu" && <PlayerMenuSheet onClose={close} />}
+    </>
+  );
 }
