@@ -5,6 +5,7 @@ import { NoteSheets } from "@/components/notes/NoteSheets";
 import { playerSheetAtom } from "@/lib/playback/player-ui";
 
 import { PlayerMenuSheet } from "./PlayerMenuSheet";
+import { PracticeSheet } from "./practice/PracticeSheet";
 
 export function PlayerSheets(): ReactNode {
   const [sheet, setSheet] = useAtom(playerSheetAtom);
@@ -13,6 +14,7 @@ export function PlayerSheets(): ReactNode {
     <>
       <NoteSheets />
       {sheet?.type === "menu" && <PlayerMenuSheet onClose={close} />}
+      {sheet?.type === "practice" && <PracticeSheet onClose={close} />}
     </>
   );
 }

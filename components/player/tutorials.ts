@@ -44,3 +44,26 @@ export const FULLSCREEN_TUTORIAL: Tutorial = {
     },
   ],
 };
+
+export const PRACTICE_TUTORIAL: Tutorial = {
+  id: "practice",
+  nameKey: "practice.title",
+  steps: [
+    {
+      target: "practice.pattern",
+      icon: icons.steps,
+      titleKey: "practice.tutorial.pattern.title",
+      bodyKey: "practice.tutorial.pattern.body",
+    },
+    {
+      icon: icons.loop,
+      titleKey: "practice.tutorial.drill.title",
+      bodyKey: "practice.tutorial.drill.body",
+    },
+    {
+      icon: icons.headphones,
+      titleKey: "practice.tutorial.delay.title",
+      bodyKey: "practice.tutorial.delay.body",
+    },
+  ],
+};

@@ -63,6 +63,17 @@ test("sample song", async ({ page }) => {
   await captureScreen(page, "player-loop-warning");
   await getButton(page, "Full-screen count").click();
   await captureScreen(page, "player-fullscreen-warning");
+
+  await getButton(page, "Leave full screen").click();
+  await getButton(page, "Practice").click();
+  await page.getByRole("switch", { name: "Count click" }).click();
+  await captureScreen(page, "practice-top");
+  await page.getByRole("radio", { name: "Salsa On2" }).click();
+  await page.getByRole("switch", { name: "Speed ramp" }).click();
+  await page.getByRole("switch", { name: "Vibrate on the 1" }).click();
+  await captureScreen(page, "practice-bottom");
+  await getButton(page, "Measure by tapping").click();
+  await captureScreen(page, "practice-calibration");
 });
 
 test("uncertain count and missing file", async ({ page }) => {
@@ -89,6 +100,11 @@ test("video file", async ({ page }) => {
   await waitForMedia(page);
   await jumpToBar(page, 3);
   await captureScreen(page, "player-video");
+  await getButton(page, "Practice").click();
+  await page.getByRole("radio", { name: "Salsa On1" }).click();
+  await page.getByRole("switch", { name: "Mirror the video" }).click();
+  await captureScreen(page, "practice-video");
+  await getButton(page, "Close").click();
   await getButton(page, "Full-screen count").click();
   await captureScreen(page, "player-video-fullscreen");
 });

@@ -11,7 +11,7 @@ import { getCountState, type CountState } from "./count-state";
 import { resolveLoop, type Loop } from "./loop";
 import { getPlaybackMemoryAtom } from "./playback-memory";
 import {
-  clickVolumeAtom,
+  clickVolumePercentAtom,
   countInBeatCountAtom,
   getStepPatternAtom,
   isClickOnAtom,
@@ -94,7 +94,7 @@ export function createPlaybackAtoms(songId: string): PlaybackAtoms {
       const grid = get(gridAtom);
       if (!grid || !get(isClickOnAtom)) return null;
       const clicks = listClicks(grid, get(getStepPatternAtom(songId)));
-      return { clicks, volume: get(clickVolumeAtom) };
+      return { clicks, volume: get(clickVolumePercentAtom) / 100 };
     }),
   };
 }

@@ -10,8 +10,7 @@ export type PlayerSheet =
   | { type: "tempo" }
   | { type: "noteSlots" }
   | { type: "practice" }
-  | { type: "shareGrid" }
-  | { type: "songThread" };
+  | { type: "shareGrid" };
 
 /** Selects the header and body that surround the Player's media slot. */
 export const playerModeAtom = atom<PlayerMode>("player");

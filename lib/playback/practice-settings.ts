@@ -14,7 +14,7 @@ import {
 
 export const COUNT_IN_BEAT_COUNTS = [0, 4, 8] as const;
 export const MAX_HEADPHONE_DELAY_MS = 500;
-export const MIN_CLICK_VOLUME = 0.1;
+export const MIN_CLICK_VOLUME_PERCENT = 10;
 
 export const isClickOnAtom = createRecordAtom(
   "practice:is-click-on",
@@ -22,10 +22,10 @@ export const isClickOnAtom = createRecordAtom(
   false,
 );
 
-export const clickVolumeAtom = createRecordAtom(
+export const clickVolumePercentAtom = createRecordAtom(
   "practice:click-volume",
-  z.number().min(MIN_CLICK_VOLUME).max(1),
-  0.7,
+  z.int().min(MIN_CLICK_VOLUME_PERCENT).max(100),
+  70,
 );
 
 export const countInBeatCountAtom = createRecordAtom(

@@ -22,11 +22,11 @@ import type { TimeRange } from "./playback-memory";
 import type { SourceProvider } from "./source-provider";
 
 export type TransportListener = {
-  onClock: (clock: Clock) => void;
-  onPlayingChange: (isPlaying: boolean) => void;
-  onRateChange: (rate: number) => void;
-  onReady: () => void;
-  onWrap: () => void;
+  onClock?: (clock: Clock) => void;
+  onPlayingChange?: (isPlaying: boolean) => void;
+  onRateChange?: (rate: number) => void;
+  onReady?: () => void;
+  onWrap?: () => void;
   onError: (error: MediaError) => void;
 };
 
@@ -146,7 +146,7 @@ export class Transport<Player extends MediaPlayer = MediaPlayer> {
         if (this.isOutdated || this.isReleased) continue;
         if (source.uri === this.loadedUri) this.continueInSource();
         else await this.loadSource(source, source.isRepeating ? clip : null);
-        this.listener.onReady();
+        this.listener.onReady?.();
       }
     } catch (error) {
       this.handleError(error);
@@ -203,7 +203,7 @@ export class Transport<Player extends MediaPlayer = MediaPlayer> {
     const { wrapCount } = this.clock;
     const state = this.isPlaying ? status.state : "paused";
     this.setClock(applyStatus(this.clock, Date.now(), { ...status, state }));
-    if (this.clock.wrapCount > wrapCount) this.listener.onWrap();
+    if (this.clock.wrapCount > wrapCount) this.listener.onWrap?.();
     // Timers stop in Android's background, but status events keep coming.
     else if (this.getTimeToSeekBackMs() <= 0) this.seekToLoopStart();
   }
@@ -235,7 +235,7 @@ export class Transport<Player extends MediaPlayer = MediaPlayer> {
     const { loop } = this.clock;
     if (!loop) return;
     this.moveTo(loop.startMs, wrapClock(this.clock, Date.now(), loop));
-    this.listener.onWrap();
+    this.listener.onWrap?.();
   }
 
   private setClock(clock: Clock): void {
@@ -246,18 +246,18 @@ export class Transport<Player extends MediaPlayer = MediaPlayer> {
     if (Number.isFinite(timeoutMs)) {
       this.loopEndTimer = setTimeout(() => this.seekToLoopStart(), timeoutMs);
     }
-    this.listener.onClock(clock);
+    this.listener.onClock?.(clock);
   }
 
   private setIsPlaying(isPlaying: boolean): void {
     this.isPlaying = isPlaying;
-    this.listener.onPlayingChange(isPlaying);
+    this.listener.onPlayingChange?.(isPlaying);
   }
 
   private adoptRate(rate: number): void {
     this.rate = rate;
     this.setClock(updateClock(this.clock, Date.now(), { rate }));
-    this.listener.onRateChange(rate);
+    this.listener.onRateChange?.(rate);
   }
 
   private handleError(error: unknown): void {

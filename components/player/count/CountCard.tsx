@@ -6,12 +6,13 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { getMemosAtom } from "@/lib/library/song-layout";
 import type { CountState } from "@/lib/playback/count-state";
 import { playerModeAtom } from "@/lib/playback/player-ui";
 import { usePlayback } from "@/lib/playback/use-playback";
 import { icons } from "@/lib/theme/icons";
 import { useTheme } from "@/lib/theme/theme";
-import { sizes, spacing } from "@/lib/theme/tokens";
+import { COMPACT_MAX_FONT_SCALE, sizes, spacing } from "@/lib/theme/tokens";
 
 import { getCountTones } from "./count-tones";
 import { CountCardFrame } from "./CountCardFrame";
@@ -23,7 +24,10 @@ const MIN_STACKED_HEADING_HEIGHT = 160;
 const MIN_TWO_MEMO_HEIGHT = 120;
 
 export function CountCard({ height }: { height: number }): ReactNode {
-  const state = useAtomValue(usePlayback().countStateAtom);
+  const { t } = useTranslation();
+  const { songId, countStateAtom } = usePlayback();
+  const state = useAtomValue(countStateAtom);
+  const hasMemos = useAtomValue(getMemosAtom(songId)).length > 0;
   const theme = useTheme();
   if (!state) return null;
   const color = getCountTones(theme, state).surroundTone.onSolid;
@@ -37,6 +41,16 @@ export function CountCard({ height }: { height: number }): ReactNode {
           lineCount={height < MIN_TWO_MEMO_HEIGHT ? 1 : 2}
           isDense={isDense}
         />
+        {!hasMemos && (
+          <Text
+            variant="caption"
+            numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            style={{ color }}
+          >
+            {t("player.count.noMemos")}
+          </Text>
+        )}
       </CountCardFrame>
       <FullscreenButton color={color} />
     </View>

@@ -8,7 +8,7 @@ import { COMPACT_MAX_FONT_SCALE, fonts, radius } from "@/lib/theme/tokens";
 import { ROW_HEIGHT } from "./grid-metrics";
 
 const CELL_INSET = 2;
-const RING_OFFSET = 4.5;
+const RING_OFFSET = 4;
 
 type CountCellProps = {
   count: number;

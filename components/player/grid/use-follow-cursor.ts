@@ -44,7 +44,12 @@ export function useFollowCursor(
 
       const maxOffset =
         offsets[offsets.length - 1] + offsets[0] - viewportHeight;
-      const followOffset = getFollowOffset(row, loopRows, viewportHeight);
+      const followOffset = getFollowOffset(
+        offsets,
+        row,
+        loopRows,
+        viewportHeight,
+      );
       const offset = Math.max(0, Math.min(maxOffset, followOffset));
       const distance = Math.abs(offset - scrollOffset);
       if (distance < 1) return;

@@ -130,3 +130,23 @@ export async function renderClickMix(
     await writeSamples(job, click.frameIndex, samples);
   }
 }
+
+/** Returns a WAV file of silence with `clickCount` evenly spaced clicks, the first at its start. */
+export function createClickOnlyWav(
+  intervalFrameCount: number,
+  clickCount: number,
+): Uint8Array {
+  const frameCount = intervalFrameCount * clickCount;
+  const bytes = new Uint8Array(getFrameByteOffset(frameCount));
+  bytes.set(createWavHeader(frameCount));
+  const samples = new Int16Array(bytes.buffer, getFrameByteOffset(0));
+  const mixClick = createClickMixer(1);
+  for (
+    let frameIndex = 0;
+    frameIndex < frameCount;
+    frameIndex += intervalFrameCount
+  ) {
+    mixClick(samples, 0, { frameIndex, sound: "five" });
+  }
+  return bytes;
+}
