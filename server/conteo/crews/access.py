@@ -23,8 +23,8 @@ SELECT_USER_CREWS = (
 SELECT_MEMBER_CREW = SELECT_USER_CREWS.where(col(Crew.id) == bindparam("crew_id"))
 
 
-def get_role(crew: Crew, user_id: UUID) -> CrewRole:
-    return CrewRole.OWNER if user_id == crew.owner_id else CrewRole.MEMBER
+def get_role(owner_id: UUID, user_id: UUID) -> CrewRole:
+    return CrewRole.OWNER if user_id == owner_id else CrewRole.MEMBER
 
 
 def require_owner(crew: Crew, user: User) -> None:

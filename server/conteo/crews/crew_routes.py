@@ -37,7 +37,7 @@ def create_crew_response(
         invite_code=crew.invite_code,
         invite_url=f"{settings.public_url}/join/{crew.invite_code}",
         owner_id=crew.owner_id,
-        role=get_role(crew, user.id),
+        role=get_role(crew.owner_id, user.id),
         member_count=member_count,
     )
 

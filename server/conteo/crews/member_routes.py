@@ -36,7 +36,7 @@ async def list_members(
         MemberResponse(
             id=member_id,
             handle=handle,
-            role=get_role(crew, member_id),
+            role=get_role(crew.owner_id, member_id),
             joined_at=joined_at,
             is_blocked=is_blocked,
         )

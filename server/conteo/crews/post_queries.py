@@ -6,12 +6,12 @@ from uuid import UUID
 
 from sqlalchemy import BigInteger, bindparam
 from sqlalchemy.orm import Bundle, aliased
-from sqlmodel import and_, col, func, select
+from sqlmodel import and_, col, exists, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from conteo.accounts.models import User
 from conteo.crews.access import get_role
-from conteo.crews.models import BOARD_THREAD_KEY, Attachment, Crew, Post
+from conteo.crews.models import BOARD_THREAD_KEY, Attachment, Crew, Membership, Post
 from conteo.crews.schemas import PostPage, PostResponse, ThreadPage, ThreadResponse
 from conteo.moderation.visibility import match_visible_author
 
@@ -26,6 +26,7 @@ class PostRow(Protocol):
     created_at: datetime
     author_id: UUID
     handle: str
+    owner_id: UUID
     summary: dict[str, object] | None
 
 
@@ -39,19 +40,29 @@ POST_ROW: Bundle[Any] = Bundle(
     col(Post.created_at),
     col(Post.author_id),
     col(User.handle),
+    col(Crew.owner_id),
     col(Attachment.summary),
 )
 IS_AUTHOR = col(User.id) == Post.author_id
+IS_CREW = col(Crew.id) == Post.crew_id
 IS_ATTACHMENT = col(Attachment.id) == Post.attachment_id
 IS_VISIBLE = and_(
     col(Post.crew_id) == bindparam("crew_id"),
+    exists().where(
+        col(Membership.crew_id) == bindparam("crew_id"),
+        col(Membership.user_id) == bindparam("viewer_id"),
+    ),
     ~col(Post.hidden),
     match_visible_author(bindparam("viewer_id")),
 )
 CURSOR = bindparam("cursor", type_=BigInteger)
 
 SELECT_POSTS = (
-    select(POST_ROW).select_from(Post).join(User, IS_AUTHOR).outerjoin(Attachment, IS_ATTACHMENT)
+    select(POST_ROW)
+    .select_from(Post)
+    .join(User, IS_AUTHOR)
+    .join(Crew, IS_CREW)
+    .outerjoin(Attachment, IS_ATTACHMENT)
 )
 SELECT_POST = SELECT_POSTS.where(col(Post.id) == bindparam("post_id"))
 SELECT_UNHIDDEN_POST = SELECT_POST.where(~col(Post.hidden))
@@ -100,17 +111,18 @@ SELECT_THREAD_PAGE = (
         ),
     )
     .join(User, IS_AUTHOR)
+    .join(Crew, IS_CREW)
     .outerjoin(Attachment, IS_ATTACHMENT)
     .order_by(THREADS.c.latest.desc())
 )
 
 
-def create_post_response(crew: Crew, row: PostRow) -> PostResponse:
+def create_post_response(row: PostRow) -> PostResponse:
     author_id = row.author_id
     return PostResponse(
         id=row.id,
         thread_key=row.thread_key or None,
-        author={"id": author_id, "handle": row.handle, "role": get_role(crew, author_id)},
+        author={"id": author_id, "handle": row.handle, "role": get_role(row.owner_id, author_id)},
         body=row.body,
         attachment=row.summary,
         created_at=row.created_at,
@@ -118,11 +130,11 @@ def create_post_response(crew: Crew, row: PostRow) -> PostResponse:
 
 
 def create_page_parameters(
-    crew: Crew, viewer_id: UUID, cursor: str | None, limit: int
+    crew_id: UUID, viewer_id: UUID, cursor: str | None, limit: int
 ) -> dict[str, object]:
     """Asks for one row more than `limit`, which shows whether another page follows."""
     return {
-        "crew_id": crew.id,
+        "crew_id": crew_id,
         "viewer_id": viewer_id,
         "cursor": int(cursor) if cursor else MAX_SEQUENCE_NUMBER,
         "row_count": limit + 1,
@@ -133,39 +145,39 @@ def get_next_cursor(rows: list[PostRow], limit: int) -> str | None:
     return str(rows[limit - 1].sequence_number) if len(rows) > limit else None
 
 
-async def load_post(session: AsyncSession, crew: Crew, post_id: UUID) -> PostResponse:
+async def load_post(session: AsyncSession, post_id: UUID) -> PostResponse:
     """The caller checks visibility, and holds a lock that keeps the post from being deleted."""
     row = (await session.exec(SELECT_POST, params={"post_id": post_id})).one()
-    return create_post_response(crew, row)
+    return create_post_response(row)
 
 
-async def find_unhidden_post(
-    session: AsyncSession, crew: Crew, post_id: UUID
-) -> PostResponse | None:
+async def find_unhidden_post(session: AsyncSession, post_id: UUID) -> PostResponse | None:
     row = (await session.exec(SELECT_UNHIDDEN_POST, params={"post_id": post_id})).first()
-    return create_post_response(crew, row) if row else None
+    return create_post_response(row) if row else None
 
 
 async def load_post_page(
     session: AsyncSession,
-    crew: Crew,
+    crew_id: UUID,
     viewer_id: UUID,
     thread_key: str,
     cursor: str | None,
     limit: int,
 ) -> PostPage:
-    parameters = create_page_parameters(crew, viewer_id, cursor, limit) | {"thread_key": thread_key}
+    parameters = create_page_parameters(crew_id, viewer_id, cursor, limit) | {
+        "thread_key": thread_key
+    }
     rows = list((await session.exec(SELECT_POST_PAGE, params=parameters)).all())
     return PostPage(
-        items=[create_post_response(crew, row) for row in rows[:limit]],
+        items=[create_post_response(row) for row in rows[:limit]],
         next_cursor=get_next_cursor(rows, limit),
     )
 
 
 async def load_thread_page(
-    session: AsyncSession, crew: Crew, viewer_id: UUID, cursor: str | None, limit: int
+    session: AsyncSession, crew_id: UUID, viewer_id: UUID, cursor: str | None, limit: int
 ) -> ThreadPage:
-    parameters = create_page_parameters(crew, viewer_id, cursor, limit)
+    parameters = create_page_parameters(crew_id, viewer_id, cursor, limit)
     rows = (await session.exec(SELECT_THREAD_PAGE, params=parameters)).all()
     return ThreadPage(
         items=[
@@ -174,7 +186,7 @@ async def load_thread_page(
                 title=title,
                 post_count=post_count,
                 last_activity_at=post.created_at,
-                last_post=create_post_response(crew, post),
+                last_post=create_post_response(post),
             )
             for post, title, post_count in rows[:limit]
         ],

@@ -10,7 +10,7 @@ from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from conteo.accounts.models import User
-from conteo.crews.access import MemberCrew, require_owner
+from conteo.crews.access import CrewId, MemberCrew, load_member_crew, require_owner
 from conteo.crews.attachments import IS_POSTED
 from conteo.crews.models import BOARD_THREAD_KEY, Attachment, Crew, Post
 from conteo.crews.post_queries import load_post, load_post_page, load_thread_page
@@ -36,7 +36,7 @@ router = APIRouter(prefix="/crews/{crewId}")
 
 @router.get("/posts")
 async def list_posts(
-    crew: MemberCrew,
+    crew_id: CrewId,
     user: ActiveUser,
     session: DatabaseSession,
     thread_key: Annotated[ThreadKey | None, Query(alias="threadKey")] = None,
@@ -45,7 +45,11 @@ async def list_posts(
 ) -> PostPage:
     """Returns the board, or the thread that `threadKey` names."""
     thread_key = thread_key or BOARD_THREAD_KEY
-    return await load_post_page(session, crew, user.id, thread_key, cursor, limit)
+    page = await load_post_page(session, crew_id, user.id, thread_key, cursor, limit)
+    # The page's query checks membership itself, which saves the busiest route a round trip.
+    if not page.items:
+        await load_member_crew(session, crew_id, user.id)
+    return page
 
 
 @router.get("/threads")
@@ -56,7 +60,7 @@ async def list_threads(
     cursor: Cursor = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
 ) -> ThreadPage:
-    return await load_thread_page(session, crew, user.id, cursor, limit)
+    return await load_thread_page(session, crew.id, user.id, cursor, limit)
 
 
 async def find_earlier_attempt(
@@ -65,7 +69,7 @@ async def find_earlier_attempt(
     if client_id is None:
         return None
     # With the author locked, a retry waits for an attempt that is still running.
-    await session.refresh(user, with_for_update={"key_share": True})
+    await session.exec(select(User.id).where(User.id == user.id).with_for_update(key_share=True))
     statement = select(Post).where(Post.author_id == user.id, Post.client_id == client_id)
     post = (await session.exec(statement.with_for_update(read=True))).first()
     if post is not None and post.crew_id != crew.id:
@@ -112,7 +116,7 @@ async def create_post(
         reject_blocked_words(settings, f"{request.thread_title or ''}\n{request.body}")
         await rate_limiter.consume(POST_LIMIT, user.id)
         post = await insert_post(session, crew, user, request)
-    return await load_post(session, crew, post.id)
+    return await load_post(session, post.id)
 
 
 @router.delete("/posts/{postId}", status_code=HTTPStatus.NO_CONTENT)

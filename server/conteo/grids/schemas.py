@@ -9,8 +9,9 @@ from pydantic import Field, model_validator
 from conteo.grids.beats import MAX_BPM, MIN_BEAT_COUNT, AscendingIntegers, BeatTimes, Bpm
 from conteo.schemas import ApiModel
 
+MS_PER_MINUTE = 60_000
 MAX_DURATION_MINUTES = 180
-MAX_TIME_MS = MAX_DURATION_MINUTES * 60_000
+MAX_TIME_MS = MAX_DURATION_MINUTES * MS_PER_MINUTE
 MAX_BEAT_COUNT = MAX_DURATION_MINUTES * MAX_BPM
 MAX_PHRASE_COUNT = 2000
 DEFAULT_PHRASE_BEAT_COUNT = 32
@@ -36,8 +37,14 @@ class GridRequest(ApiModel):
     def get_beat_count(self) -> int:
         if self.beat_times_ms is not None:
             return len(self.beat_times_ms)
-        default_count = min(self.phrase_starts[-1] + DEFAULT_PHRASE_BEAT_COUNT, MAX_BEAT_COUNT)
-        return self.beat_count or default_count
+        first_beat_index = int(self.first_beat_ms * self.bpm / MS_PER_MINUTE)
+        last_start = max(first_beat_index, self.phrase_starts[-1])
+        return self.beat_count or last_start + DEFAULT_PHRASE_BEAT_COUNT
+
+    def get_end_ms(self) -> float:
+        if self.beat_times_ms is not None:
+            return self.beat_times_ms[-1]
+        return self.get_beat_count() * MS_PER_MINUTE / self.bpm
 
     @model_validator(mode="after")
     def validate_beats(self) -> Self:
@@ -45,8 +52,8 @@ class GridRequest(ApiModel):
             raise ValueError("beatCount must equal the length of beatTimesMs")
         if self.phrase_starts[-1] >= self.get_beat_count():
             raise ValueError(f"phraseStarts must be below the beat count, {self.get_beat_count()}")
-        if self.beat_times_ms is not None and self.beat_times_ms[-1] > MAX_TIME_MS:
-            raise ValueError(f"beatTimesMs must be at most {MAX_TIME_MS}")
+        if not self.first_beat_ms <= self.get_end_ms() <= MAX_TIME_MS:
+            raise ValueError(f"the beats must end between firstBeatMs and {MAX_TIME_MS} ms")
         return self
 
 

@@ -46,7 +46,7 @@ router = APIRouter(prefix="/admin", dependencies=[Depends(require_admin_token)])
 
 
 async def resolve_reports(session: AsyncSession, report_id: UUID, status: ReportStatus) -> None:
-    """Resolves the report together with every open report of its target."""
+    """Resolves every open report of the target. A resolved report reverses its earlier verdict."""
     report = await session.get(Report, report_id)
     if report is None:
         raise ApiError(ErrorCode.NOT_FOUND, "reportId names no report.")
@@ -55,11 +55,15 @@ async def resolve_reports(session: AsyncSession, report_id: UUID, status: Report
         update(Report)
         .where(
             col(Report.target_id) == report.target_id,
-            (col(Report.status) == ReportStatus.OPEN) | (col(Report.id) == report.id),
+            col(Report.status).in_([ReportStatus.OPEN, report.status]),
         )
         .values(status=status, resolved_at=get_now())
     )
-    await set_target_hidden(session, target, status == ReportStatus.ACTIONED)
+    upheld_reports = select(Report.id).where(
+        Report.target_id == report.target_id, Report.status == ReportStatus.ACTIONED
+    )
+    is_upheld = (await session.exec(upheld_reports)).first() is not None
+    await set_target_hidden(session, target, is_upheld)
 
 
 async def set_user_suspended(session: AsyncSession, user_id: UUID, is_suspended: bool) -> None:
@@ -102,7 +106,7 @@ async def list_reports(
 
 @router.post("/reports/{reportId}/dismiss", status_code=HTTPStatus.NO_CONTENT)
 async def dismiss_report(report_id: ReportId, session: DatabaseSession) -> None:
-    """Dismisses every open report of the target, and restores hidden content."""
+    """Dismisses every open report of the target, and restores it unless it was actioned."""
     await resolve_reports(session, report_id, ReportStatus.DISMISSED)
 
 

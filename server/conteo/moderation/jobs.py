@@ -1,4 +1,3 @@
-from collections import Counter
 from collections.abc import Sequence
 from datetime import timedelta
 
@@ -22,9 +21,10 @@ async def format_digest(session: AsyncSession, reports: Sequence[Report], public
         select(Report.target_id, func.count())
         .where(col(Report.target_id).in_(reports_by_target_id), Report.status == ReportStatus.OPEN)
         .group_by(col(Report.target_id))
+        .order_by(func.count().desc())
     )
     lines = []
-    for target_id, open_count in Counter(dict(open_counts.all())).most_common():
+    for target_id, open_count in open_counts:
         report = reports_by_target_id[target_id]
         lines.append(
             f"- {report.target_type} {target_id}: {open_count} open, "

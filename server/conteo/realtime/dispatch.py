@@ -9,7 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from conteo.accounts.models import User
 from conteo.auth.models import AuthSession
 from conteo.clock import get_now
-from conteo.crews.models import CalendarEvent, Crew, Membership
+from conteo.crews.models import CalendarEvent, Membership
 from conteo.crews.post_queries import find_unhidden_post
 from conteo.database import Database
 from conteo.moderation.visibility import match_block
@@ -56,8 +56,7 @@ async def load_message(
     """Returns the message, or None when its subject is gone, and the ID of a post's author."""
     match notification:
         case PostCreated():
-            crew = await session.get(Crew, notification.crew_id)
-            post = await find_unhidden_post(session, crew, notification.post_id) if crew else None
+            post = await find_unhidden_post(session, notification.post_id)
             if post is None:
                 return None, None
             return PostCreatedMessage(type="post.created", post=post), post.author.id

@@ -17,6 +17,7 @@ from conteo.realtime.subscriptions import SubscriptionRegistry
 
 LISTENER_APPLICATION_NAME = "conteo-realtime"
 RECONNECT_DELAY_SECONDS = 0.5
+CANCELLATION_TIMEOUT_SECONDS = 1
 # The connection only ever receives, so without keepalives a dead peer would go unnoticed.
 KEEPALIVE_INTERVAL_SECONDS = 10
 
@@ -64,5 +65,6 @@ async def run_realtime(app: FastAPI, settings: Settings, database: Database) -> 
     try:
         yield
     finally:
-        listener.cancel()
-        await asyncio.wait([listener])
+        # Python 3.11's wait_for, which psycopg uses, can swallow a cancellation.
+        while listener.cancel():
+            await asyncio.wait([listener], timeout=CANCELLATION_TIMEOUT_SECONDS)

@@ -41,7 +41,7 @@ def test_feed_query_count_does_not_grow_with_posts(client, crew, owner, reporter
     engine = client.app.state.database.engine.sync_engine
     event.listen(engine, "before_cursor_execute", lambda *arguments: statements.append(arguments))
     crew.read(owner, "/posts")
-    assert len(statements) == 3
+    assert len(statements) == 2
 
 
 def test_body_limit_counts_characters_not_bytes(crew, owner):

@@ -111,6 +111,8 @@ def test_simultaneous_shares_make_one_grid(client, author):
         {"phraseStarts": [0, 10**6]},
         {"phraseStarts": list(range(2001))},
         {"beatCount": 68},
+        {"beatCount": 40_000},
+        {"beatCount": 100, "firstBeatMs": 60_000},
         {"beatTimesMs": []},
         {"beatTimesMs": BEAT_TIMES_MS[::-1]},
         {"beatTimesMs": BEAT_TIMES_MS[:68]},

@@ -93,6 +93,19 @@ def test_action_hides_post_with_one_report(client, crew, owner, post):
     assert crew.list_bodies(owner) == []
 
 
+def test_dismissing_late_report_keeps_actioned_post_hidden(client, crew, owner, post, reporters):
+    resolve_report(client, create_reports(client, reporters, "post", post["id"])[0], "action")
+    resolve_report(client, create_reports(client, [owner], "post", post["id"])[0], "dismiss")
+    assert crew.list_bodies(owner) == []
+
+
+def test_dismissing_actioned_report_reverses_the_action(client, crew, owner, post, reporters):
+    report, *_ = create_reports(client, reporters, "post", post["id"])
+    resolve_report(client, report, "action")
+    resolve_report(client, report, "dismiss")
+    assert crew.list_bodies(owner) == ["Buy followers"]
+
+
 def test_dismissal_restores_grid(client, owner, member, reporters):
     grid = share_grid(client, member)
     resolve_report(client, create_reports(client, reporters, "grid", grid["id"])[0], "dismiss")
