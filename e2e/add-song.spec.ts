@@ -1,5 +1,7 @@
 import { readFileSync } from "node:fs";
 
+import { PALETTES } from "@/lib/theme/palettes";
+
 import { createMediaFile, createSongFile } from "./support/audio-fixtures";
 import {
   chooseFile,
@@ -9,6 +11,7 @@ import {
   pickSongFile,
   waitForPlayer,
 } from "./support/library";
+import { getButton, waitForMedia } from "./support/player";
 import { expect, test } from "./support/test";
 
 const ENCRYPTION_KEY = "0".repeat(32);
@@ -36,10 +39,24 @@ function listStoredFiles(page) {
   );
 }
 
+function listGridColors(page) {
+  return page
+    .getByTestId("beat-grid")
+    .locator("div")
+    .evaluateAll((elements) =>
+      elements.map((element) => getComputedStyle(element).backgroundColor),
+    );
+}
+
+function convertHexToRgb(hexColor) {
+  return `rgb(${[...Buffer.from(hexColor.slice(1), "hex")].join(", ")})`;
+}
+
 async function expectUntouchedLibrary(page) {
   await expect(
     page.getByRole("heading", { name: "Add your first song" }),
   ).toBeVisible();
+  await expect(page.getByText("0 of 3 songs, 0 of 10 analyses")).toBeVisible();
   await expect.poll(() => listStoredFiles(page)).toEqual([]);
 }
 
@@ -58,6 +75,39 @@ async function startHeldImport(page) {
   await expect(page.getByText("Sin Prisa.mp3 · 0:30")).toBeVisible();
   expect(await listStoredFiles(page)).toHaveLength(2);
 }
+
+test.describe("on a fresh install", () => {
+  test.use({ records: { "is-onboarded": false } });
+
+  test("acceptance 1: a 4-minute MP3 gets a grid with its BPM and coloured phrases", async ({
+    page,
+  }) => {
+    const filePath = createSongFile("03 - Dímelo_Bajito.mp3", {
+      bpm: 128,
+      durationSeconds: 240,
+    });
+    await page.goto("/");
+    await getButton(page, "Skip for now").click();
+    await expect(
+      page.getByRole("heading", { name: "Add your first song" }),
+    ).toBeVisible();
+    await chooseFile(page, getButton(page, "Pick a file"), filePath);
+
+    await waitForPlayer(page);
+    await waitForMedia(page);
+
+    await expect(
+      page.getByRole("heading", { name: "Dímelo Bajito" }),
+    ).toBeVisible();
+    await expect(getButton(page, "Tempo, 128 BPM")).toBeVisible();
+    const expectedColors = PALETTES.carnival
+      .slice(0, 2)
+      .map(({ light }) => convertHexToRgb(light.tint));
+    await expect
+      .poll(() => listGridColors(page))
+      .toEqual(expect.arrayContaining(expectedColors));
+  });
+});
 
 for (const extension of ["m4a", "aac", "wav", "flac", "ogg", "mp4"]) {
   test(`imports a .${extension} file`, async ({ page }) => {
@@ -93,7 +143,7 @@ test("deleting a song removes its files", async ({ page }) => {
     page.getByRole("heading", { name: "Delete this song?" }),
   ).toBeVisible();
   await page.getByRole("button", { name: "Delete" }).click();
-  await expectUntouchedLibrary(page);
+  await expect.poll(() => listStoredFiles(page)).toEqual([]);
 });
 
 test("each unusable file gets its reason, and costs nothing", async ({

@@ -2,10 +2,38 @@ import {
   addSampleSongs,
   getSongButton,
   openAddSheet,
+  openSong,
   openSongMenu,
 } from "./support/library";
+import { getButton, jumpToBar, waitForMedia } from "./support/player";
 import { createSongRecords } from "./support/song-records";
 import { expect, seedRecords, test } from "./support/test";
+
+test("the resume card continues the last song where it was left", async ({
+  page,
+}) => {
+  await page.goto("/");
+  await openSong(page, "Café y Canela");
+  await waitForMedia(page);
+  await jumpToBar(page, 5);
+  await getButton(page, "Back").click();
+  await expect(getSongButton(page, "Café y Canela")).toContainText(
+    /Keep practising · .*Bar 5/,
+  );
+
+  await getButton(page, "Keep practising").click();
+  await expect(getButton(page, "Pause")).toBeVisible();
+  await waitForMedia(page);
+  // Bar 5 of this 132 BPM song starts after 32 beats.
+  await expect
+    .poll(() =>
+      page
+        .locator("audio")
+        .first()
+        .evaluate((audio) => audio.played.length && audio.played.start(0)),
+    )
+    .toBeGreaterThan(14);
+});
 
 test("a renamed song keeps its title after a restart", async ({ page }) => {
   await addSampleSongs(page);

@@ -1,6 +1,6 @@
-import { Redirect, router, useIsFocused } from "expo-router";
+import { router, useFocusEffect, useIsFocused } from "expo-router";
 import { useAtomValue, useSetAtom } from "jotai";
-import { useEffect, useState, type ReactNode } from "react";
+import { useCallback, useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { DanceStyle } from "@/lib/grid/grid";
@@ -16,8 +16,15 @@ import { ImportProgressView } from "./ImportProgressView";
 
 export function AddSongScreen(): ReactNode {
   const request = useAtomValue(addSongRequestAtom);
-  if (!request) return <Redirect href="/" />;
-  return <SongImport key={request.id} request={request} />;
+
+  // A link can open this route with nothing to import.
+  useFocusEffect(
+    useCallback(() => {
+      if (!request) router.dismissTo("/");
+    }, [request]),
+  );
+
+  return request && <SongImport key={request.id} request={request} />;
 }
 
 function SongImport({ request }: { request: AddSongRequest }): ReactNode {

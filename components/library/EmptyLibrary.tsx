@@ -4,6 +4,7 @@ import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { UsageMeter } from "@/components/paywall/UsageMeter";
 import { Button } from "@/components/ui/Button";
 import { Card, Divider } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
@@ -70,6 +71,7 @@ export function EmptyLibrary(): ReactNode {
           style={styles.samplesButton}
         />
       </Card>
+      <UsageMeter variant="summary" />
     </>
   );
 }

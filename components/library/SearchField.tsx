@@ -1,5 +1,5 @@
 import { useAtom } from "jotai";
-import type { ReactNode } from "react";
+import { startTransition, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -11,7 +11,15 @@ import { spacing } from "@/lib/theme/tokens";
 
 export function SearchField(): ReactNode {
   const { t } = useTranslation();
-  const [query, setQuery] = useAtom(searchQueryAtom);
+  const [appliedQuery, applyQuery] = useAtom(searchQueryAtom);
+  const [query, setQuery] = useState(appliedQuery);
+
+  function changeQuery(text: string): void {
+    setQuery(text);
+    // The list renders at low priority, so that typing never waits for it.
+    startTransition(() => applyQuery(text));
+  }
+
   return (
     <View style={styles.container}>
       <TextField
@@ -20,7 +28,7 @@ export function SearchField(): ReactNode {
         placeholder={t("library.search.label")}
         icon={icons.search}
         value={query}
-        onChangeText={setQuery}
+        onChangeText={changeQuery}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
@@ -30,7 +38,7 @@ export function SearchField(): ReactNode {
               label={t("library.search.clear")}
               icon={icons.close}
               variant="plain"
-              onPress={() => setQuery("")}
+              onPress={() => changeQuery("")}
             />
           )
         }

@@ -4,6 +4,7 @@ import { useEffect, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { UsageMeter } from "@/components/paywall/UsageMeter";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { StateCard } from "@/components/ui/StateCard";
 import {
@@ -24,7 +25,7 @@ function ItemContent({ item }: { item: LibraryItem }): ReactNode {
     case "resume":
       return <ResumeCard songId={item.songId} />;
     case "meter":
-      return null;
+      return <UsageMeter />;
     case "firstSong":
       return <FirstSongCard />;
     case "song":

@@ -7,6 +7,7 @@ import {
   openSongMenu,
   pickSongFile,
 } from "../support/library";
+import { getButton, jumpToBar, waitForMedia } from "../support/player";
 import { createSongRecords } from "../support/song-records";
 import { seedRecords, test } from "../support/test";
 import { captureScreen } from "./capture";
@@ -23,17 +24,10 @@ test("filled library", async ({ page }) => {
   await addSampleSongs(page);
   await importSong(page, createSongFile("Dímelo Bajito.mp3"));
   await page.goto("/");
-  const songId = await openSong(page, "Luna de Papel");
-  await page.evaluate((id) => {
-    const key = `conteo\\song:${id}:summary`;
-    const r = JSON.parse(localStorage.getItem(key));
-    r.value.lastPlayedAt = new Date().toISOString();
-    localStorage.setItem(key, JSON.stringify(r));
-  }, songId);
-  await seedRecords(page, {
-    [`song:${songId}:playback`]: { positionMs: 36_000, speed: 1, loop: null },
-  });
-  await page.goto("/");
+  await openSong(page, "Luna de Papel");
+  await waitForMedia(page);
+  await jumpToBar(page, 10);
+  await getButton(page, "Back").click();
   await page.getByRole("button", { name: "Keep practising" }).waitFor();
   await captureScreen(page, "library-filled");
   await openSongMenu(page, "Dímelo Bajito");

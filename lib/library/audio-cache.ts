@@ -6,7 +6,7 @@ import { readRecord, writeRecord } from "@/lib/storage/records";
 import { areSongFilesReserved, getOwnerSongId } from "./song-files";
 
 /** The playback copies of about twelve 4-minute songs. */
-export const MAX_AUDIO_CACHE_BYTE_COUNT = 512 * 2 ** 20;
+const MAX_AUDIO_CACHE_BYTE_COUNT = 512 * 2 ** 20;
 
 /** The IDs of the songs in the cache, most recently used first. */
 const USAGE_ORDER_KEY = "audio-cache-order";

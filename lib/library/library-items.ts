@@ -1,6 +1,6 @@
 import { atom } from "jotai";
 
-import { getIsSongLockedAtom } from "@/lib/plan/plan-store";
+import { getIsSongLockedAtom, isProAtom } from "@/lib/plan/plan-store";
 
 import { createTitleMatcher, foldSearchText } from "./song-search";
 import {
@@ -64,11 +64,12 @@ function createSectionItems(entries: SongIndexEntry[]): LibraryItem[] {
 function createBrowseItems(
   index: SongIndexEntry[],
   resumeSongId: string | undefined,
+  isPro: boolean,
 ): LibraryItem[] {
-  const items: LibraryItem[] = [
-    { type: "meter", key: "meter" },
-    ...createSectionItems(index.filter(({ id }) => id !== resumeSongId)),
-  ];
+  const items = createSectionItems(
+    index.filter(({ id }) => id !== resumeSongId),
+  );
+  if (!isPro) items.unshift({ type: "meter", key: "meter" });
   if (resumeSongId) {
     items.unshift({ type: "resume", key: "resume", songId: resumeSongId });
   }
@@ -82,7 +83,11 @@ function createBrowseItems(
 export const libraryItemsAtom = atom((get) => {
   const query = get(isSearchAvailableAtom) ? get(searchQueryAtom).trim() : "";
   if (query === "") {
-    return createBrowseItems(get(songIndexAtom), get(resumeSongIdAtom));
+    return createBrowseItems(
+      get(songIndexAtom),
+      get(resumeSongIdAtom),
+      get(isProAtom),
+    );
   }
   const matchesQuery = createTitleMatcher(query);
   return createSectionItems(
