@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/components/shell/NotFoundScreen";
+export { CrewScreen as default } from "@/components/crew/CrewScreen";

@@ -1,0 +1,74 @@
+import type { FlashListRef } from "@shopify/flash-list";
+import {
+  useCallback,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from "react";
+
+import type { Crew, Post } from "@/lib/crew/crew-types";
+import { usePosts } from "@/lib/crew/post-queries";
+import { useNow } from "@/lib/crew/use-now";
+
+import { Composer } from "./Composer";
+import { PagedListView } from "./PagedListView";
+import { PostCard } from "./PostCard";
+import { PostMenuSheet } from "./PostMenuSheet";
+
+type PostFeedProps = {
+  crew: Crew;
+  /** Undefined for the board. */
+  thread?: { key: string; title: string | null };
+  header: ReactElement;
+  emptyState: ReactElement;
+  bottomInset?: number;
+};
+
+const getPostKey = (post: Post): string => post.id;
+const getPostType = (post: Post): string => (post.attachment ? "note" : "text");
+
+export function PostFeed({
+  crew,
+  thread,
+  header,
+  emptyState,
+  bottomInset,
+}: PostFeedProps): ReactNode {
+  const feed = { crewId: crew.id, threadKey: thread?.key ?? null };
+  const listRef = useRef<FlashListRef<Post>>(null);
+  const [menuPost, setMenuPost] = useState<Post | null>(null);
+  const renderPost = useCallback(
+    ({ item }: { item: Post }) => (
+      <PostCard crewId={crew.id} post={item} onOpenMenu={setMenuPost} />
+    ),
+    [crew.id],
+  );
+  return (
+    <>
+      <PagedListView
+        ref={listRef}
+        list={usePosts(feed)}
+        renderItem={renderPost}
+        keyExtractor={getPostKey}
+        getItemType={getPostType}
+        extraData={useNow()}
+        header={header}
+        emptyState={emptyState}
+      />
+      <Composer
+        feed={feed}
+        threadTitle={thread?.title ?? null}
+        bottomInset={bottomInset}
+        onSent={() => listRef.current?.scrollToOffset({ offset: 0 })}
+      />
+      {menuPost && (
+        <PostMenuSheet
+          crew={crew}
+          post={menuPost}
+          onClose={() => setMenuPost(null)}
+        />
+      )}
+    </>
+  );
+}

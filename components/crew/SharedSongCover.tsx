@@ -1,0 +1,27 @@
+import { useAtomValue } from "jotai";
+import type { ReactNode } from "react";
+
+import { SongArtwork } from "@/components/library/SongArtwork";
+import { SongCover } from "@/components/ui/SongCover";
+import {
+  isVideoFingerprint,
+  songsByFingerprintAtom,
+} from "@/lib/crew/crew-songs";
+
+type SharedSongCoverProps = { fingerprint: string; size?: number };
+
+/** The cover of a song that the user may not have. */
+export function SharedSongCover({
+  fingerprint,
+  size = 44,
+}: SharedSongCoverProps): ReactNode {
+  const song = useAtomValue(songsByFingerprintAtom).get(fingerprint);
+  if (song) return <SongArtwork song={song} size={size} />;
+  return (
+    <SongCover
+      fingerprint={fingerprint}
+      isVideo={isVideoFingerprint(fingerprint)}
+      size={size}
+    />
+  );
+}
