@@ -7,6 +7,7 @@ import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { Sheet } from "@/components/ui/Sheet";
+import { openThread } from "@/lib/crew/thread-navigation";
 import {
   getLayoutHistoryAtom,
   redoLayoutEditAtom,
@@ -72,6 +73,18 @@ export function PlayerMenuSheet({
           subtitle={t("player.menu.fullscreenHint")}
           onPress={openFullscreen}
         />
+        {song && (
+          <ListRow
+            icon={icons.thread}
+            tint="teal"
+            title={t("crew.thread.name")}
+            subtitle={t("crew.thread.menuHint")}
+            onPress={() => {
+              onClose();
+              openThread(song.fingerprint);
+            }}
+          />
+        )}
       </ListCard>
     </Sheet>
   );

@@ -1,8 +1,11 @@
-import { useAtom } from "jotai";
+import { router } from "expo-router";
+import { useAtom, useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ListCard } from "@/components/ui/Card";
+import { ListRow } from "@/components/ui/ListRow";
+import { accountAtom } from "@/lib/account/account";
 import { LANGUAGE_NAMES, LANGUAGES, matchLanguage } from "@/lib/i18n/languages";
 import {
   appearanceAtom,
@@ -17,6 +20,7 @@ export function AppSettings(): ReactNode {
   const { t, i18n } = useTranslation();
   const [language, setLanguage] = useAtom(languageSettingAtom);
   const [appearance, setAppearance] = useAtom(appearanceAtom);
+  const isSignedIn = useAtomValue(accountAtom) !== null;
   return (
     <ListCard>
       <ChoiceRow
@@ -46,6 +50,15 @@ export function AppSettings(): ReactNode {
         value={appearance}
         onChange={setAppearance}
       />
+      {isSignedIn && (
+        <ListRow
+          title={t("crew.blocked.title")}
+          icon={icons.block}
+          tint="red"
+          hasChevron
+          onPress={() => router.navigate("/blocked-users")}
+        />
+      )}
     </ListCard>
   );
 }

@@ -10,12 +10,16 @@ import type { Tutorial } from "@/lib/tutorial/tutorial";
 import { goBack } from "@/lib/ui/navigation";
 
 import { Logo } from "./artwork/Logo";
+import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
+import { Touchable } from "./Touchable";
 
 type ScreenHeaderProps = {
   title: string;
   subtitle?: string;
+  /** Makes the title a button that opens a chooser. */
+  titleAction?: { label: string; onPress: () => void };
   /** Tabs show the logo. */
   leading?: "back" | "close" | "logo";
   onBack?: () => void;
@@ -27,6 +31,7 @@ type ScreenHeaderProps = {
 export function ScreenHeader({
   title,
   subtitle,
+  titleAction,
   leading = "back",
   onBack = goBack,
   actions,
@@ -35,6 +40,26 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const isLarge = leading === "logo" && !subtitle;
+  const texts = (
+    <>
+      <View style={styles.titleRow}>
+        <Text
+          role="heading"
+          variant={isLarge ? "title" : "headline"}
+          isCompact
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        {titleAction && <Icon symbol={icons.chevronDown} size={18} />}
+      </View>
+      {subtitle ? (
+        <Text variant="caption" color="textSecondary" isCompact>
+          {subtitle}
+        </Text>
+      ) : null}
+    </>
+  );
   return (
     <View style={styles.header}>
       {leading === "logo" ? (
@@ -48,16 +73,13 @@ export function ScreenHeader({
           style={styles.backButton}
         />
       )}
-      <View style={styles.texts}>
-        <Text role="heading" variant={isLarge ? "title" : "headline"} isCompact>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="textSecondary" isCompact>
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
+      {titleAction ? (
+        <Touchable {...titleAction} feedback="dim" style={styles.texts}>
+          {texts}
+        </Touchable>
+      ) : (
+        <View style={styles.texts}>{texts}</View>
+      )}
       {actions}
       {tutorial && <HelpButton tutorial={tutorial} isVisible={isFocused} />}
     </View>
@@ -73,5 +95,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   backButton: { marginLeft: -spacing.md, marginRight: -spacing.sm },
-  texts: { flex: 1, paddingLeft: spacing.xxs },
+  texts: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: "center",
+    paddingLeft: spacing.xxs,
+  },
+  titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.xxs },
+  title: { flexShrink: 1 },
 });

@@ -7,6 +7,8 @@ import {
 
 import { mmkv } from "@/lib/storage/mmkv";
 
+import { limitPersistedQueries } from "./cache-limits";
+
 const CACHE_KEY = "query-cache";
 const CACHE_MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 
@@ -39,15 +41,17 @@ function shouldPersistQuery({ state, meta }: Query): boolean {
 
 /** Saves each query as a success, because an `ApiError` does not survive JSON. */
 function serializeCache(client: PersistedClient): string {
-  const queries = client.clientState.queries.map((query) => ({
-    ...query,
-    state: {
-      ...query.state,
-      status: "success",
-      error: null,
-      fetchFailureReason: null,
-    },
-  }));
+  const queries = limitPersistedQueries(client.clientState.queries).map(
+    (query) => ({
+      ...query,
+      state: {
+        ...query.state,
+        status: "success",
+        error: null,
+        fetchFailureReason: null,
+      },
+    }),
+  );
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 

@@ -17,12 +17,20 @@ import type { CrewEvent } from "./crew-types";
 const RUNNING_EVENT_HOURS = 2;
 /** Most rehearsals are in the evening. */
 const DEFAULT_START_HOUR = 19;
+const MONDAY = 2;
 
 /** What the calendar shows. All dates are in the device's time zone. */
 export type CalendarSelection = { month: Date; day: Date | null };
 
-/** Returns the month's weeks, each with seven days. Days of the adjacent months fill the ends. */
-export function getMonthWeeks(month: Date, weekStartsOn: Day): Date[][] {
+/**
+ * Returns the month's weeks, whose ends are filled with days of the adjacent months.
+ * `firstWeekday` counts from 1 for Sunday, as expo-localization does.
+ */
+export function getMonthWeeks(
+  month: Date,
+  firstWeekday: number | null,
+): Date[][] {
+  const weekStartsOn = ((firstWeekday ?? MONDAY) - 1) as Day;
   const interval = { start: startOfMonth(month), end: endOfMonth(month) };
   return eachWeekOfInterval(interval, { weekStartsOn }).map((start) =>
     eachDayOfInterval({ start, end: endOfWeek(start, { weekStartsOn }) }),
