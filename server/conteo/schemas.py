@@ -10,6 +10,9 @@ from pydantic.alias_generators import to_camel
 MAX_INTEGER = 2**31 - 1
 """The largest value of a PostgreSQL `integer` column."""
 
+MAX_TEXT_LENGTH = 4096
+"""Checked first: Unicode normalization takes quadratic time on a run of combining marks."""
+
 CONTROL_OR_SURROGATE = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f\ud800-\udfff]")
 
 
@@ -25,6 +28,8 @@ class ApiModel(BaseModel):
 def normalize_text(value: object) -> object:
     if not isinstance(value, str):
         return value
+    if len(value) > MAX_TEXT_LENGTH:
+        raise ValueError(f"text must have at most {MAX_TEXT_LENGTH} characters")
     if CONTROL_OR_SURROGATE.search(value):
         raise ValueError("text must not contain control characters or lone surrogates")
     return unicodedata.normalize("NFC", value).replace("\r\n", "\n").replace("\r", "\n").strip()

@@ -34,6 +34,11 @@ def test_validation_error_names_the_field_and_not_its_value(client):
     assert "private" not in message
 
 
+def test_overlong_text_is_refused_before_it_is_normalized(client):
+    response = client.post("/auth/code", json={"email": "a" + "\u0301\u0316" * 5000})
+    assert "at most 4096 characters" in response.json()["message"]
+
+
 @pytest.mark.parametrize("is_chunked", [False, True])
 def test_oversized_body_is_refused(client, is_chunked):
     body = b" " * OVERSIZED_BYTES

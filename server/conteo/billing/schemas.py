@@ -6,7 +6,9 @@ from pydantic import Field
 
 from conteo.schemas import ApiModel, Line
 
-SignedData = Annotated[Line, Field(min_length=1, max_length=65_536, description="A compact JWS")]
+SignedData = Annotated[
+    str, Field(pattern=r"^[A-Za-z0-9_.=-]+$", max_length=65_536, description="A compact JWS")
+]
 # The bound keeps a token within the size of a PostgreSQL index entry.
 PurchaseToken = Annotated[Line, Field(min_length=1, max_length=2000)]
 

@@ -30,6 +30,7 @@ PAGE_HEADERS = {
     "Referrer-Policy": "no-referrer",
     "X-Content-Type-Options": "nosniff",
 }
+MAX_TYPED_CODE_LENGTH = 64
 
 router = APIRouter(include_in_schema=False)
 templates = Environment(
@@ -69,7 +70,7 @@ for path, name in TEMPLATES_BY_PATH.items():
 @router.get("/join/{code}")
 async def get_invite_page(code: str, settings: AppSettings) -> HTMLResponse:
     """Looks nothing up, so that the page cannot be used to guess codes."""
-    invite_code = normalize_invite_code(code)
+    invite_code = normalize_invite_code(code[:MAX_TYPED_CODE_LENGTH])
     if len(invite_code) != INVITE_CODE_LENGTH or not invite_code.isascii():
         return render_page("invalid-invite.html", settings, HTTPStatus.NOT_FOUND)
     return render_page("invite.html", settings, invite_code=invite_code)
