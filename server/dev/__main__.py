@@ -2,6 +2,7 @@
 
 import argparse
 import asyncio
+import logging
 import os
 import signal
 import sys
@@ -11,6 +12,7 @@ from tempfile import TemporaryDirectory
 
 import email_validator
 import psycopg
+import structlog
 import uvicorn
 from sqlalchemy import make_url
 
@@ -60,6 +62,8 @@ def main() -> None:
         "--throwaway-database", action="store_true", help="use a new database and drop it on exit"
     )
     arguments = parser.parse_args()
+    # The request log would bury the sign-in codes and Expo's output in the shared terminal.
+    structlog.configure(wrapper_class=structlog.make_filtering_bound_logger(logging.WARNING))
     # Accepts addresses in the reserved .test domain.
     email_validator.TEST_ENVIRONMENT = True
     # Uvicorn raises the signal again after its shutdown. As an exception, it runs the clean-up.
