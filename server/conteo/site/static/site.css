@@ -213,7 +213,8 @@ figcaption {
   font-weight: 600;
 }
 
-.bar span:nth-child(4n) {
+.bar .count-4,
+.bar .count-8 {
   border-radius: 50%;
 }
 

@@ -27,6 +27,7 @@
   <ul>
     <li>Songs, grids, memos, note slots and formations on your phone.</li>
     <li>Copies of your notes and grids that other dancers already saved to their phones.</li>
+    <li>Calendar events you added and reports you filed, no longer linked to you.</li>
     <li>The store's ID and dates of a subscription, no longer linked to you, until 400 days after
       it ends. This lets you restore it to a new account.</li>
   </ul>

@@ -12,10 +12,11 @@
 {% endmacro %}
 
 {# One row of the app's grid. #}
-{% macro bar(beat_count=8, current_count=none, tone="violet") %}
+{% macro bar(beat_count=8, current_count=none, first_count=1, tone="violet") %}
 <div class="bar {{ tone }}" aria-hidden="true">
-  {% for count in range(1, beat_count + 1) %}
-  <span{% if count == current_count %} class="current"{% endif %}>{{ count }}</span>
+  {% for beat_index in range(beat_count) %}
+  {% set count = (first_count - 1 + beat_index) % 8 + 1 %}
+  <span class="count-{{ count }}{{ ' current' if count == current_count }}">{{ count }}</span>
   {% endfor %}
 </div>
 {% endmacro %}

@@ -15,7 +15,8 @@
   <li>The <b>Count click</b> plays over audio files, with its own sounds for 1 and 5.</li>
   <li>A <b>Step pattern</b> (Bachata, Salsa On1 or Salsa On2) sets which counts click. It never moves
     the 1.</li>
-  <li>The <b>Full-screen count</b> can be read across a studio.</li>
+  <li>The <b>Full-screen count</b> can be read across a studio, and <b>Vibrate on the 1</b> lets you
+    feel it.</li>
 </ul>
 {{ screenshot("fullscreen", "The full-screen count") }}
 <p class="tip">Wireless headphones play late, so the count looks early. Set <b>Headphone delay</b> in

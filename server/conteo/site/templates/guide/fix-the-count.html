@@ -11,7 +11,7 @@
   <figcaption>You hear the 1 where the grid says 3…</figcaption>
 </figure>
 <figure>
-  {{ bar(current_count=1) }}
+  {{ bar(current_count=1, first_count=7) }}
   <figcaption>…and after Count from here, the whole song follows you.</figcaption>
 </figure>
 {{ screenshot("cell-menu", "Holding a cell opens its menu") }}

@@ -3,7 +3,7 @@
 <ol>
   <li>Tap a cell and write a memo, such as "Cross body lead". The cell gets a dot, and the memo
     appears beside the count as it comes up.</li>
-  <li>Open <b>Note slots</b> and save the layout. A slot keeps the count, phrases, memos and
+  <li>Tap <b>Notes</b> and save the layout to a slot. A slot keeps the count, phrases, memos and
     formation, and each song has ten: one for class, one for the show.</li>
   <li>Choose <b>Export</b> on a slot and send the file by chat or mail. It holds no audio.</li>
 </ol>
