@@ -6,7 +6,8 @@ import { StyleSheet } from "react-native";
 import { ListCard } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
-import { danceStyleSchema, type DanceStyle } from "@/lib/grid/grid";
+import { danceStyleSchema, type DanceStyle, type Grid } from "@/lib/grid/grid";
+import { useFormatters } from "@/lib/i18n/formatters";
 import type { Song } from "@/lib/library/song";
 import {
   setLinkStyleAtom,
@@ -20,15 +21,18 @@ import { icons } from "@/lib/theme/icons";
 
 type AnalysisOptionsProps = {
   song: Song;
+  grid: Grid | null;
   onStart: (request: ReanalysisRequest) => void;
 };
 
-/** The style switch, and Re-analyse for a song whose audio is on the device. */
+/** The style switch and, for a song whose audio is on the device, fitting and re-analysis. */
 export function AnalysisOptions({
   song,
+  grid,
   onStart,
 }: AnalysisOptionsProps): ReactNode {
   const { t } = useTranslation();
+  const { formatBpm } = useFormatters();
   const { isPro, analysesUsed } = useAtomValue(planUsageAtom);
   const { requireAllowance } = usePlanGate();
   const runAction = useNoteAction(song.id);
@@ -47,6 +51,16 @@ export function AnalysisOptions({
 
   return (
     <ListCard>
+      {/* Disabled, not hidden: a row that appears would move the tap pad under the finger. */}
+      {hasAudio && grid && (
+        <ListRow
+          title={t("notes.reanalysis.fit")}
+          subtitle={t("notes.reanalysis.fitHint", { bpm: formatBpm(grid.bpm) })}
+          trailingIcon={icons.sparkles}
+          disabled={grid.source !== "manual"}
+          onPress={() => onStart({ type: "fit", targetBpm: grid.bpm })}
+        />
+      )}
       <ListRow
         title={t("notes.reanalysis.style")}
         subtitle={hasAudio ? t("notes.reanalysis.styleHint") : undefined}

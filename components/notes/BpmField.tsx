@@ -1,3 +1,4 @@
+import { useAtomValue } from "jotai";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
@@ -7,41 +8,43 @@ import { Text } from "@/components/ui/Text";
 import { isBpmInRange, parseBpm, roundBpm } from "@/lib/grid/bpm";
 import { MAX_BPM, MIN_BPM } from "@/lib/grid/grid";
 import { useFormatters } from "@/lib/i18n/formatters";
+import { getGridAtom } from "@/lib/library/song-layout";
+import { useTempoEdits } from "@/lib/notes/use-tempo-edits";
+import { usePlayback } from "@/lib/playback/use-playback";
 import { icons } from "@/lib/theme/icons";
 import { createThemedStyles, useTheme } from "@/lib/theme/theme";
 import { fonts, radius, spacing } from "@/lib/theme/tokens";
 
 const BPM_STEP = 0.1;
 
-type BpmFieldProps = {
-  /** Null while the song has no grid. */
-  bpm: number | null;
-  onChange: (bpm: number) => void;
-};
+/** What the user has typed, and the tempo from before the first keystroke. */
+type Draft = { text: string; initialBpm: number | undefined };
 
 /** Applies each valid value as it is typed, because iOS's decimal pad has no return key. */
-export function BpmField({ bpm, onChange }: BpmFieldProps): ReactNode {
+export function BpmField(): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { colors, isDark } = useTheme();
   const styles = useStyles();
-  const [draft, setDraft] = useState<{
-    text: string;
-    bpm: number | null;
-  } | null>(null);
-  // A draft lasts until something else, such as an undo or a tap, changes the tempo.
-  const typedText = draft?.bpm === bpm ? draft.text : null;
-  const isInvalid = typedText !== null && parseBpm(typedText) === null;
+  const bpm = useAtomValue(getGridAtom(usePlayback().songId))?.bpm;
+  const { changeBpm, applyTypedBpm } = useTempoEdits();
+  const [lastDraft, setDraft] = useState<Draft | null>(null);
+  const typedBpm = lastDraft && parseBpm(lastDraft.text);
+  // A draft ends when something else, such as an undo or a tap, changes the tempo.
+  const draft = bpm === (typedBpm ?? lastDraft?.initialBpm) ? lastDraft : null;
+  const isInvalid = draft !== null && typedBpm === null;
   const label = t("notes.tempo.bpm");
 
   function changeText(text: string): void {
-    const typedBpm = parseBpm(text);
-    setDraft({ text, bpm: typedBpm ?? bpm });
-    if (typedBpm !== null) onChange(typedBpm);
+    const initialBpm = draft ? draft.initialBpm : bpm;
+    setDraft({ text, initialBpm });
+    applyTypedBpm(parseBpm(text), initialBpm);
   }
 
   function renderStepButton(direction: -1 | 1): ReactNode {
-    const steppedBpm = roundBpm((bpm ?? 0) + direction * BPM_STEP);
+    const steppedBpm = roundBpm(
+      (Math.round((bpm ?? 0) / BPM_STEP) + direction) * BPM_STEP,
+    );
     return (
       <IconButton
         label={t(direction < 0 ? "common.decrease" : "common.increase", {
@@ -52,7 +55,7 @@ export function BpmField({ bpm, onChange }: BpmFieldProps): ReactNode {
         disabled={!isBpmInRange(steppedBpm)}
         onPress={() => {
           setDraft(null);
-          onChange(steppedBpm);
+          changeBpm(steppedBpm);
         }}
         style={styles.stepButton}
       />
@@ -66,7 +69,7 @@ export function BpmField({ bpm, onChange }: BpmFieldProps): ReactNode {
         <View style={[styles.value, isInvalid && styles.invalid]}>
           <TextInput
             aria-label={label}
-            value={typedText ?? (bpm === null ? "" : formatNumber(bpm, 1))}
+            value={draft?.text ?? (bpm ? formatNumber(bpm, 1) : "")}
             placeholder="–"
             placeholderTextColor={colors.textSecondary}
             inputMode="decimal"
@@ -75,6 +78,7 @@ export function BpmField({ bpm, onChange }: BpmFieldProps): ReactNode {
             selectTextOnFocus
             allowFontScaling={false}
             onChangeText={changeText}
+            onBlur={() => isInvalid || setDraft(null)}
             style={styles.input}
           />
           <Text

@@ -54,7 +54,7 @@ function OffsetRow({
   const runAction = useNoteAction(songId);
   const { key, step, maxOffset, applyOffset } = control;
   const adjustment = useAtomValue(getActiveAdjustmentAtom(songId));
-  const offset = adjustment?.key === key ? adjustment.value : 0;
+  const offset = (adjustment?.key === key && adjustment.value) || 0;
   const title = t(`notes.tempo.${key}.title`);
 
   function stepOffset(direction: -1 | 1): void {

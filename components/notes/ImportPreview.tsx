@@ -34,7 +34,14 @@ export function ImportPreview({ note }: { note: Note }): ReactNode {
       {selected ? (
         <ImportFooter note={note} song={selected.song} />
       ) : (
-        <Button label={t("notes.import.chooseSong")} disabled />
+        <Button
+          label={t(
+            songs.length > 0
+              ? "notes.import.chooseSong"
+              : "notes.import.addSongFirst",
+          )}
+          disabled
+        />
       )}
     </TutorialTarget>
   );

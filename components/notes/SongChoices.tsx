@@ -2,12 +2,12 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { SongArtwork } from "@/components/library/SongArtwork";
-import { useDescribeSong } from "@/components/library/SongFacts";
 import { Badge } from "@/components/ui/Badge";
 import { ListCard } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { Text } from "@/components/ui/Text";
 import { TextField } from "@/components/ui/TextField";
+import { useFormatters } from "@/lib/i18n/formatters";
 import { createTitleMatcher, foldSearchText } from "@/lib/library/song-search";
 import type { SongMatch } from "@/lib/notes/song-matching";
 import { icons } from "@/lib/theme/icons";
@@ -27,7 +27,7 @@ export function SongChoices({
   onSelect,
 }: SongChoicesProps): ReactNode {
   const { t } = useTranslation();
-  const describeSong = useDescribeSong();
+  const { formatBpm } = useFormatters();
   const [query, setQuery] = useState("");
   const isTitleMatch = createTitleMatcher(query);
   const results = matches
@@ -66,7 +66,12 @@ export function SongChoices({
             <ListRow
               key={song.id}
               title={song.title}
-              subtitle={describeSong(song)}
+              subtitle={[
+                t(`common.style.${song.style}`),
+                song.gridSummary && formatBpm(song.gridSummary.bpm),
+              ]
+                .filter(Boolean)
+                .join(" · ")}
               leading={<SongArtwork song={song} size={42} />}
               trailing={badges[kind]}
               isSelected={song === selected?.song}

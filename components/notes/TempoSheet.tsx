@@ -5,18 +5,13 @@ import { useTranslation } from "react-i18next";
 import { LiveBarPreview } from "@/components/player/grid/BarPreview";
 import { TutorialTarget } from "@/components/tutorial/TutorialTarget";
 import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
-import { ListRow } from "@/components/ui/ListRow";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
-import { hasEvenBeats } from "@/lib/grid/even-grid";
-import { useFormatters } from "@/lib/i18n/formatters";
 import type { Song } from "@/lib/library/song";
 import { getGridAtom } from "@/lib/library/song-layout";
 import { useReanalysis } from "@/lib/notes/use-reanalysis";
 import { useTempoEdits } from "@/lib/notes/use-tempo-edits";
-import { icons } from "@/lib/theme/icons";
 
 import { AnalysisOptions } from "./AnalysisOptions";
 import { BpmField } from "./BpmField";
@@ -29,14 +24,9 @@ type TempoSheetProps = { song: Song; onClose: () => void };
 
 export function TempoSheet({ song, onClose }: TempoSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { formatBpm } = useFormatters();
   const grid = useAtomValue(getGridAtom(song.id));
-  const { changeBpm, applyTaps } = useTempoEdits();
+  const { applyTaps } = useTempoEdits();
   const { progress, start, cancel } = useReanalysis(song);
-  const canFit =
-    song.media.type !== "videoLink" &&
-    grid?.source === "manual" &&
-    hasEvenBeats(grid);
 
   return (
     <>
@@ -48,24 +38,12 @@ export function TempoSheet({ song, onClose }: TempoSheetProps): ReactNode {
         onClose={onClose}
       >
         <TutorialTarget name="tempoBpm">
-          <BpmField bpm={grid?.bpm ?? null} onChange={changeBpm} />
+          <BpmField />
         </TutorialTarget>
         <LiveBarPreview />
         <TapPad onTempo={applyTaps} />
-        {canFit && (
-          <Card>
-            <ListRow
-              title={t("notes.reanalysis.fit")}
-              subtitle={t("notes.reanalysis.fitHint", {
-                bpm: formatBpm(grid.bpm),
-              })}
-              icon={icons.sparkles}
-              onPress={() => start({ type: "fit", targetBpm: grid.bpm })}
-            />
-          </Card>
-        )}
         {grid && <GridAdjustments songId={song.id} bpm={grid.bpm} />}
-        <AnalysisOptions song={song} onStart={start} />
+        <AnalysisOptions song={song} grid={grid} onStart={start} />
       </Sheet>
       {progress !== null && (
         <Sheet

@@ -52,12 +52,3 @@ export function createEvenGrid(options: EvenGridOptions): Grid {
     communityGridId: null,
   };
 }
-
-/** True if the beats are spaced by `bpm` alone, within the rounding to whole milliseconds. */
-export function hasEvenBeats({ bpm, beatTimesMs }: Grid): boolean {
-  const beatMs = MS_PER_MINUTE / bpm;
-  return beatTimesMs.every(
-    (timeMs, index) =>
-      index === 0 || Math.abs(timeMs - beatTimesMs[index - 1] - beatMs) <= 1,
-  );
-}

@@ -58,6 +58,12 @@ export const undoLayoutEditAtom = atom(null, (get, set, songId: string) => {
   });
 });
 
+/** Undoes the last edit without offering to redo it. */
+export const discardLastEditAtom = atom(null, (_get, set, songId: string) => {
+  set(undoLayoutEditAtom, songId);
+  set(getLayoutHistoryAtom(songId), ({ past }) => ({ past, future: [] }));
+});
+
 export const redoLayoutEditAtom = atom(null, (get, set, songId: string) => {
   const { past, future } = get(getLayoutHistoryAtom(songId));
   if (future.length === 0) return;

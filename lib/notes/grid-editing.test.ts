@@ -1,7 +1,10 @@
 import { createStore } from "jotai";
 
 import { setBpm } from "@/lib/grid/tempo-edits";
-import { undoLayoutEditAtom } from "@/lib/library/layout-history";
+import {
+  getLayoutHistoryAtom,
+  undoLayoutEditAtom,
+} from "@/lib/library/layout-history";
 import { addSongAtom, getLayoutAtom } from "@/lib/library/song-layout";
 import { createGrid } from "@/test-support/create-grid";
 import { createSong } from "@/test-support/create-song";
@@ -17,7 +20,7 @@ const layout = {
 let store;
 
 function adjustBpm(bpm) {
-  store.set(adjustGridAtom, song.id, { key: "bpm", value: bpm }, (grid) =>
+  store.set(adjustGridAtom, song.id, { key: "bpm" }, (grid) =>
     setBpm(grid, bpm, song.durationMs),
   );
 }
@@ -48,4 +51,14 @@ test("an adjustment keeps an edit that came between", () => {
   store.set(editMemoAtom, song.id, 0, "Start");
   adjustBpm(122);
   expect(store.get(getLayoutAtom(song.id)).memos).toHaveLength(2);
+});
+
+test("a withdrawn adjustment leaves no change and no undo step", () => {
+  adjustBpm(45);
+  store.set(adjustGridAtom, song.id, { key: "bpm" }, (grid) => grid);
+  expect(store.get(getLayoutAtom(song.id))).toEqual(layout);
+  expect(store.get(getLayoutHistoryAtom(song.id))).toEqual({
+    past: [],
+    future: [],
+  });
 });

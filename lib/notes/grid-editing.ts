@@ -4,7 +4,10 @@ import { getLastBeatMs } from "@/lib/grid/beat-times";
 import type { Grid } from "@/lib/grid/grid";
 import { setMemo } from "@/lib/grid/memo-edits";
 import { replaceGrid } from "@/lib/grid/replace-grid";
-import { editLayoutAtom } from "@/lib/library/layout-history";
+import {
+  discardLastEditAtom,
+  editLayoutAtom,
+} from "@/lib/library/layout-history";
 import {
   getGridAtom,
   getLayoutAtom,
@@ -45,7 +48,7 @@ export const editMemoAtom = atom(
 );
 
 /** A control's setting, such as +20 ms of fine timing. `key` identifies the control. */
-type Adjustment = { key: string; value: number };
+type Adjustment = { key: string; value?: number };
 
 type AppliedAdjustment = Adjustment & { base: SongLayout; result: SongLayout };
 
@@ -66,6 +69,7 @@ export const getActiveAdjustmentAtom = memoizeByKey((songId) =>
 /**
  * Applies a control's setting. Consecutive settings of one control share an undo step, and each
  * starts from the layout before the first, so that rounding cannot accumulate and move a memo.
+ * Returning the base grid withdraws the adjustment.
  */
 export const adjustGridAtom = atom(
   null,
@@ -81,8 +85,11 @@ export const adjustGridAtom = atom(
     const base = isRevision ? active.base : get(getLayoutAtom(songId));
     const grid = createGrid(base.grid, getDurationMs(get, songId));
     const edited = grid ? replaceGrid(base, grid) : base;
+    if (edited === base) {
+      if (isRevision) set(discardLastEditAtom, songId);
+      return;
+    }
     if (isRevision) set(getLayoutAtom(songId), edited);
-    else if (edited === base) return;
     else set(editLayoutAtom, songId, () => edited);
     const result = get(getLayoutAtom(songId));
     set(getLastAdjustmentAtom(songId), { ...adjustment, base, result });

@@ -1,5 +1,5 @@
 import { useStore } from "jotai";
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 
 import {
   addTap,
@@ -25,6 +25,8 @@ export function useTapTempo(onTempo: TempoListener): TapTempo {
   const { isPlayingAtom, speedAtom, getSongTimeMs } = usePlayback();
   const store = useStore();
   const [run, setRun] = useState<TapRun | null>(null);
+  // The next tap can arrive before React has rendered the previous one.
+  const latestRunRef = useRef<TapRun>(null);
 
   useEffect(() => {
     const timer = setTimeout(() => setRun(null), TAP_RESET_TIMEOUT_MS);
@@ -33,11 +35,12 @@ export function useTapTempo(onTempo: TempoListener): TapTempo {
 
   function recordTap(clockTimeMs: number): void {
     const isPlaying = store.get(isPlayingAtom);
-    const nextRun = addTap(run, {
+    const nextRun = addTap(latestRunRef.current, {
       clockTimeMs,
       songTimeMs: isPlaying ? getSongTimeMs() : null,
       speed: isPlaying ? store.get(speedAtom) : 1,
     });
+    latestRunRef.current = nextRun;
     setRun(nextRun);
     const bpm = getTappedBpm(nextRun);
     if (bpm !== null) onTempo(bpm, nextRun.firstTap);
