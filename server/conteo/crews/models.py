@@ -61,7 +61,14 @@ class Attachment(SQLModel, table=True):
 class Post(SQLModel, table=True):
     __tablename__ = "posts"
     __table_args__ = (
-        Index("ix_posts_feed", "crew_id", "thread_key", "sequence_number"),
+        # The included columns let the thread list count posts without reading the table.
+        Index(
+            "ix_posts_feed",
+            "crew_id",
+            "thread_key",
+            "sequence_number",
+            postgresql_include=["author_id", "hidden", "thread_title"],
+        ),
         UniqueConstraint("author_id", "client_id"),
     )
 

@@ -166,12 +166,20 @@ def upgrade() -> None:
         sa.UniqueConstraint("author_id", "client_id"),
     )
     op.create_index(
-        "ix_posts_feed", "posts", ["crew_id", "thread_key", "sequence_number"], unique=False
+        "ix_posts_feed",
+        "posts",
+        ["crew_id", "thread_key", "sequence_number"],
+        unique=False,
+        postgresql_include=["author_id", "hidden", "thread_title"],
     )
 
 
 def downgrade() -> None:
-    op.drop_index("ix_posts_feed", table_name="posts")
+    op.drop_index(
+        "ix_posts_feed",
+        table_name="posts",
+        postgresql_include=["author_id", "hidden", "thread_title"],
+    )
     op.drop_table("posts")
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
     op.drop_table("memberships")
