@@ -1,5 +1,5 @@
 import { router, useFocusEffect, useIsFocused } from "expo-router";
-import { useAtomValue, useSetAtom } from "jotai";
+import { useAtom, useSetAtom } from "jotai";
 import { useCallback, useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -15,13 +15,19 @@ import { ImportFailureView } from "./ImportFailureView";
 import { ImportProgressView } from "./ImportProgressView";
 
 export function AddSongScreen(): ReactNode {
-  const request = useAtomValue(addSongRequestAtom);
+  const [pendingRequest, setPendingRequest] = useAtom(addSongRequestAtom);
+  const [request, setRequest] = useState(pendingRequest);
 
-  // A link can open this route with nothing to import.
+  // Only the focused screen takes a request, so that each picked file is imported once.
   useFocusEffect(
     useCallback(() => {
-      if (!request) router.dismissTo("/");
-    }, [request]),
+      if (pendingRequest) {
+        setRequest(pendingRequest);
+        setPendingRequest(null);
+      } else if (!request) {
+        router.dismissTo("/");
+      }
+    }, [pendingRequest, request, setPendingRequest]),
   );
 
   return request && <SongImport key={request.id} request={request} />;
@@ -29,16 +35,10 @@ export function AddSongScreen(): ReactNode {
 
 function SongImport({ request }: { request: AddSongRequest }): ReactNode {
   const { t } = useTranslation();
-  const setRequest = useSetAtom(addSongRequestAtom);
   const showToast = useSetAtom(toastAtom);
   const [style, setStyle] = useState<DanceStyle>();
   const { progress, result, failure } = useSongImport(request, style);
   const isFocused = useIsFocused();
-
-  useEffect(
-    () => () => setRequest((current) => (current === request ? null : current)),
-    [request, setRequest],
-  );
 
   // A note opened from another app can cover this screen; `replace` would then close that one.
   useEffect(() => {

@@ -10,7 +10,7 @@ import {
   type SongIndexEntry,
 } from "./song-store";
 
-export type LibrarySection = "songs" | "samples";
+type LibrarySection = "songs" | "samples";
 
 export type LibraryItem =
   | { type: "resume"; key: string; songId: string }

@@ -3,7 +3,7 @@ import type { PickedFile } from "@/lib/services/file-picker";
 import type { Mp4Properties } from "./mp4-container";
 import { getFileExtension } from "./song-title";
 
-export type MediaFormat = {
+type MediaFormat = {
   type: "audioFile" | "videoFile";
   /** iOS chooses the parser by extension, so it must agree with the content. */
   extension: string;
