@@ -97,7 +97,9 @@ const styles = StyleSheet.create({
   opener: {
     position: "absolute",
     top: Constants.statusBarHeight,
-    alignSelf: "center",
+    left: "35%",
+    right: "35%",
+    alignItems: "center",
     padding: spacing.xs,
   },
   scrim: {

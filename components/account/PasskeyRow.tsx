@@ -6,6 +6,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { ListRow } from "@/components/ui/ListRow";
 import { useRemovePasskey, type Passkey } from "@/lib/account/passkey-queries";
 import { useErrorMessage } from "@/lib/api/use-error-message";
+import { FULL_DATE_FORMAT } from "@/lib/i18n/date-formats";
 import { useFormatters } from "@/lib/i18n/formatters";
 import { icons } from "@/lib/theme/icons";
 
@@ -16,9 +17,10 @@ export function PasskeyRow({ passkey }: { passkey: Passkey }): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   const { mutate, reset, isPending, error } = useRemovePasskey();
   const name = passkey.name ?? t("account.passkeys.defaultName");
-  const date = formatDate(passkey.lastUsedAt ?? passkey.createdAt, {
-    dateStyle: "medium",
-  });
+  const date = formatDate(
+    passkey.lastUsedAt ?? passkey.createdAt,
+    FULL_DATE_FORMAT,
+  );
   return (
     <>
       <ListRow

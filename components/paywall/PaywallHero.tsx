@@ -7,7 +7,6 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { HelpButton } from "@/components/tutorial/HelpButton";
 import { CoverArt } from "@/components/ui/artwork/CoverArt";
 import { IconButton } from "@/components/ui/IconButton";
-import { Rings } from "@/components/ui/Rings";
 import { Text } from "@/components/ui/Text";
 import { FREE_ANALYSIS_LIMIT, FREE_SONG_LIMIT } from "@/lib/plan/plan-rules";
 import type { PaywallReason } from "@/lib/plan/use-plan-gate";
@@ -54,12 +53,6 @@ export function PaywallHero({ reason }: { reason: PaywallReason }): ReactNode {
   return (
     <View style={styles.hero}>
       {isFocused && <StatusBar style="light" />}
-      <Rings
-        color={colors.black}
-        opacity={0.08}
-        radii={[220, 140, 76]}
-        centerY="34%"
-      />
       <View style={styles.buttons}>
         <IconButton
           label={t("common.close")}
@@ -106,10 +99,8 @@ export function PaywallHero({ reason }: { reason: PaywallReason }): ReactNode {
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
     hero: {
-      overflow: "hidden",
       paddingHorizontal: spacing.lg,
       paddingBottom: radius.sheet + 20,
-      backgroundColor: colors.brand,
     },
     buttons: {
       flexDirection: "row",

@@ -1,17 +1,24 @@
 import { useAtomValue, useSetAtom } from "jotai";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, ScrollView, StyleSheet, View } from "react-native";
+import {
+  ActivityIndicator,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Banner } from "@/components/ui/Banner";
+import { Rings } from "@/components/ui/Rings";
 import { useResumeRequest } from "@/lib/account/use-resume-request";
 import type { ProductId } from "@/lib/plan/entitlement";
 import { isProAtom } from "@/lib/plan/plan-store";
 import { useCheckout, useProducts } from "@/lib/plan/use-checkout";
 import { paywallRequestAtom } from "@/lib/plan/use-plan-gate";
-import { createThemedStyles } from "@/lib/theme/theme";
-import { radius, spacing } from "@/lib/theme/tokens";
+import { createThemedStyles, useTheme } from "@/lib/theme/theme";
+import { COMPACT_MAX_FONT_SCALE, radius, spacing } from "@/lib/theme/tokens";
 import { toastAtom } from "@/lib/ui/toast";
 
 import { PaywallFooter } from "./PaywallFooter";
@@ -19,8 +26,11 @@ import { PaywallHero } from "./PaywallHero";
 import { PlanComparison } from "./PlanComparison";
 import { ProductOption } from "./ProductOption";
 
+const RINGS_CENTER_Y = 84;
+
 export function PaywallScreen(): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const showToast = useSetAtom(toastAtom);
@@ -34,9 +44,21 @@ export function PaywallScreen(): ReactNode {
   const [selectedId, setSelectedId] = useState<ProductId>("annual");
   const selectedProduct =
     products.find(({ id }) => id === selectedId) ?? products.at(0);
+  // With large text, a fixed footer would leave no room for the prices.
+  const isFooterFixed =
+    useWindowDimensions().fontScale <= COMPACT_MAX_FONT_SCALE;
+  const footer = (
+    <PaywallFooter product={selectedProduct} checkout={checkout} />
+  );
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <Rings
+        color={colors.black}
+        opacity={0.08}
+        radii={[220, 140, 76]}
+        centerY={insets.top + RINGS_CENTER_Y}
+      />
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <PaywallHero reason={request?.reason ?? "upgrade"} />
         <View style={styles.panel}>
@@ -73,15 +95,16 @@ export function PaywallScreen(): ReactNode {
             />
           )}
         </View>
+        {!isFooterFixed && footer}
       </ScrollView>
-      <PaywallFooter product={selectedProduct} checkout={checkout} />
+      {isFooterFixed && footer}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
-    screen: { flex: 1, backgroundColor: colors.brand },
+    screen: { flex: 1, overflow: "hidden", backgroundColor: colors.brand },
     content: { flexGrow: 1 },
     panel: {
       flexGrow: 1,

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { Divider } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
+import { FULL_DATE_FORMAT } from "@/lib/i18n/date-formats";
 import { useFormatters } from "@/lib/i18n/formatters";
 import type { Entitlement } from "@/lib/plan/entitlement";
 import { useServices } from "@/lib/services/services";
@@ -23,7 +24,7 @@ export function ProPlanRow({
   const isGrace = state === "grace";
   const status = expiresAt
     ? t(isGrace ? "plan.status.grace" : "plan.status.active", {
-        date: formatDate(expiresAt, { dateStyle: "medium" }),
+        date: formatDate(expiresAt, FULL_DATE_FORMAT),
       })
     : t("plan.status.undated");
 

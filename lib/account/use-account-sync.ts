@@ -42,7 +42,10 @@ function useSyncTask(
 }
 
 async function syncProfile({ store, api }: SessionScope): Promise<void> {
-  store.set(accountAtom, await getData(api.GET("/account")));
+  const cachedAccount = store.get(accountAtom);
+  const account = await getData(api.GET("/account"));
+  // An edit that was saved during the request is newer than this answer.
+  if (store.get(accountAtom) === cachedAccount) store.set(accountAtom, account);
 }
 
 /** Keeps the cached account, plan and counter in step with the server and the store. */
