@@ -113,7 +113,8 @@ module.exports = {
     [
       "expo-audio",
       {
-        microphonePermission: false,
+        // Never requested, but the App Store demands the text: the decoder links recording APIs.
+        microphonePermission: "Conteo never records audio.",
         recordAudioAndroid: false,
         enableBackgroundPlayback: true,
       },

@@ -1,8 +1,10 @@
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
+import { getDefaultStore } from "jotai";
 
 import { deviceAdapters } from "@/lib/services/device/adapters";
 import type { Services } from "@/lib/services/services";
+import { reportWriteErrors } from "@/lib/storage/report-write-errors";
 
 import { Root } from "./root";
 
@@ -11,4 +13,5 @@ const services: Services = {
   apiUrl: Constants.expoConfig?.extra?.apiUrl,
 };
 
+reportWriteErrors(getDefaultStore());
 registerRootComponent(() => <Root services={services} />);

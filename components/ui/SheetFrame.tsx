@@ -1,5 +1,4 @@
 import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
-import { Portal } from "@gorhom/portal";
 import { useAtomValue } from "jotai";
 import { useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -28,7 +27,7 @@ import { overlayTopInsetAtom } from "@/lib/ui/overlay-inset";
 import { useBackButton } from "@/lib/ui/use-back-button";
 
 import { IconButton } from "./IconButton";
-import { useIsFrontSheet } from "./SheetHost";
+import { SheetPortal, useIsFrontSheet } from "./SheetHost";
 import { Text } from "./Text";
 
 const HANDLE_HEIGHT = 20;
@@ -92,7 +91,7 @@ export function SheetFrame({
   useBackButton(dismissSheet);
 
   return (
-    <Portal>
+    <SheetPortal>
       <View
         role="dialog"
         aria-modal={isFront}
@@ -167,7 +166,7 @@ export function SheetFrame({
           </BottomSheetView>
         </BottomSheet>
       </View>
-    </Portal>
+    </SheetPortal>
   );
 }
 

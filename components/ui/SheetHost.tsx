@@ -1,10 +1,11 @@
-import { PortalProvider } from "@gorhom/portal";
+import { PortalProvider, usePortal } from "@gorhom/portal";
 import { atom, useAtom, useAtomValue } from "jotai";
 import {
   createContext,
   use,
   useEffect,
   useId,
+  useLayoutEffect,
   useState,
   type ReactNode,
 } from "react";
@@ -33,6 +34,18 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
       </PortalProvider>
     </SheetIdsContext>
   );
+}
+
+/**
+ * Renders its children in the nearest host. The library's own Portal forwards them in a passive
+ * effect, so a quick Enter after typing could reach a handler that still holds the old text.
+ */
+export function SheetPortal({ children }: { children: ReactNode }): ReactNode {
+  const name = useId();
+  const { addPortal, removePortal } = usePortal();
+  useLayoutEffect(() => addPortal(name, children), [addPortal, name, children]);
+  useLayoutEffect(() => () => removePortal(name), [removePortal, name]);
+  return null;
 }
 
 /** Registers a sheet with its host, which hides all but the front one from screen readers. */

@@ -1,3 +1,5 @@
+import "./page.css";
+
 import type { Adapters } from "@/lib/services/services";
 
 import { accountServices } from "./groups/account";

@@ -36,8 +36,18 @@ function backUpUnreadableRecord(key: string, json: string): void {
   }
 }
 
+export class RecordWriteError extends Error {
+  name = "RecordWriteError";
+}
+
+/** Throws `RecordWriteError` when the disk is full. */
 export function writeRecord(key: string, value: unknown): void {
-  mmkv.set(key, JSON.stringify({ version: RECORD_VERSION, value }));
+  const json = JSON.stringify({ version: RECORD_VERSION, value });
+  try {
+    mmkv.set(key, json);
+  } catch (cause) {
+    throw new RecordWriteError(`cannot write the record key=${key}`, { cause });
+  }
 }
 
 export function removeRecord(key: string): void {
