@@ -66,8 +66,8 @@ test("sample song", async ({ page }) => {
 
   await getButton(page, "Leave full screen").click();
   await getButton(page, "Practice").click();
-  await page.getByRole("switch", { name: "Count click" }).click();
   await captureScreen(page, "practice-top");
+  await page.getByRole("switch", { name: "Count click" }).click();
   await page.getByRole("radio", { name: "Salsa On2" }).click();
   await page.getByRole("switch", { name: "Speed ramp" }).click();
   await page.getByRole("switch", { name: "Vibrate on the 1" }).click();
@@ -101,6 +101,7 @@ test("video file", async ({ page }) => {
   await jumpToBar(page, 3);
   await captureScreen(page, "player-video");
   await getButton(page, "Practice").click();
+  await captureScreen(page, "practice-video-top");
   await page.getByRole("radio", { name: "Salsa On1" }).click();
   await page.getByRole("switch", { name: "Mirror the video" }).click();
   await captureScreen(page, "practice-video");

@@ -40,3 +40,55 @@ export async function jumpToBar(page, barNumber) {
   }
   await expect(barLabel).toBeVisible();
 }
+
+export function readGrid(page, songId) {
+  return page.evaluate(
+    (id) => JSON.parse(localStorage.getItem(`conteo\\song:${id}:grid`)).value,
+    songId,
+  );
+}
+
+/** Returns the state of the element that really plays the song. */
+export function readMedia(page) {
+  return page
+    .locator("audio, video")
+    .evaluate(
+      ({
+        src,
+        currentTime,
+        duration,
+        paused,
+        loop,
+        playbackRate,
+        preservesPitch,
+      }) => ({
+        src,
+        currentTime,
+        duration,
+        paused,
+        loop,
+        playbackRate,
+        preservesPitch,
+      }),
+    );
+}
+
+/** Records the count card now and at each change of its count. Returns a function that reads the list. */
+export async function recordCounts(page) {
+  await page.getByTestId("count-card").evaluate((card) => {
+    const digit = card.querySelector('[data-testid="big-count"]');
+    const record = () =>
+      window.shownCounts.push({
+        count: Number(digit.textContent),
+        color: card.style.backgroundColor,
+        text: card.textContent,
+        mediaTimeMs: document.querySelector("audio, video").currentTime * 1000,
+      });
+    window.shownCounts = [];
+    record();
+    new MutationObserver(record).observe(digit, {
+      attributeFilter: ["aria-label"],
+    });
+  });
+  return () => page.evaluate(() => window.shownCounts);
+}

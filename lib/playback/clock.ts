@@ -8,6 +8,8 @@ const MAX_JITTER_MS = 250;
 const LAGGING_REPORT_WEIGHT = 0.2;
 /** The clock stops this long after the last report that advanced. */
 const MAX_EXTRAPOLATION_MS = 1500;
+/** How far past a seek's target a player may land. */
+const MAX_SEEK_OVERSHOOT_MS = 100;
 /** After this long, a player that has not reached a seek's target is believed anyway. */
 const SEEK_TIMEOUT_MS = 2000;
 
@@ -35,7 +37,8 @@ export type Clock = {
   floorMs: number;
   /** The wall time that sound takes from the player to the ear. */
   delayMs: number;
-  pendingSeek: { originMs: number; requestedAtMs: number } | null;
+  /** The wall time of a seek from which the player has not moved on yet. */
+  soughtAtMs: number | null;
 };
 
 export const INITIAL_CLOCK: Clock = {
@@ -50,7 +53,7 @@ export const INITIAL_CLOCK: Clock = {
   isRunning: false,
   floorMs: 0,
   delayMs: 0,
-  pendingSeek: null,
+  soughtAtMs: null,
 };
 
 // A worklet captures the functions that it calls when it is defined, so callees come first.
@@ -125,7 +128,7 @@ export function seekClock(clock: Clock, nowMs: number, timeMs: number): Clock {
     anchorMs: timeMs,
     floorMs: timeMs,
     isRunning: false,
-    pendingSeek: { originMs: clock.reportedMs, requestedAtMs: nowMs },
+    soughtAtMs: nowMs,
   };
 }
 
@@ -155,19 +158,17 @@ export function setClockLoop(
   };
 }
 
+/** After a seek, a report that the player cannot have reached from the target is an old one. */
 function isFromBeforeSeek(
   clock: Clock,
   nowMs: number,
-  timeMs: number,
+  stepMs: number,
 ): boolean {
-  const { pendingSeek, reportedMs: targetMs } = clock;
-  if (!pendingSeek) return false;
-  const elapsedMs = nowMs - pendingSeek.requestedAtMs;
-  if (elapsedMs > SEEK_TIMEOUT_MS) return false;
-  const distanceMs = Math.abs(timeMs - targetMs);
+  const elapsedMs = nowMs - (clock.soughtAtMs ?? -Infinity);
   return (
-    distanceMs > Math.abs(timeMs - pendingSeek.originMs) ||
-    distanceMs > MAX_JITTER_MS + elapsedMs * clock.rate
+    elapsedMs <= SEEK_TIMEOUT_MS &&
+    (stepMs < -MAX_JITTER_MS ||
+      stepMs > MAX_SEEK_OVERSHOOT_MS + elapsedMs * clock.rate)
   );
 }
 
@@ -184,33 +185,29 @@ export function applyStatus(
   { state, positionMs, rate }: MediaStatus,
 ): Clock {
   const timeMs = clock.sourceStartMs + positionMs;
-  if (isFromBeforeSeek(clock, nowMs, timeMs)) return clock;
-
-  const stepMs = timeMs - clock.reportedMs;
-  const hasWrapped = isWrap(clock, stepMs);
-  if (!hasWrapped && stepMs < -MAX_JITTER_MS) {
+  const newWrapCount = isWrap(clock, timeMs - clock.reportedMs) ? 1 : 0;
+  const stepMs =
+    timeMs + getWrappedLengthMs(clock, newWrapCount) - clock.reportedMs;
+  if (isFromBeforeSeek(clock, nowMs, stepMs)) return clock;
+  if (stepMs < -MAX_JITTER_MS) {
     // The user moved the position from the lock screen or the embedded player's controls.
-    return { ...seekClock(clock, nowMs, timeMs), rate, pendingSeek: null };
+    return { ...seekClock(clock, nowMs, timeMs), rate, soughtAtMs: null };
   }
+  if (state === "playing" && stepMs <= 0) return clock;
 
-  const hasAdvanced = hasWrapped || stepMs > 0;
-  if (state === "playing" && !hasAdvanced && rate === clock.rate) {
-    return clock.pendingSeek ? { ...clock, pendingSeek: null } : clock;
-  }
-
-  const wrapCount = clock.wrapCount + (hasWrapped ? 1 : 0);
+  const wrapCount = clock.wrapCount + newWrapCount;
   const unwrappedMs = timeMs + getWrappedLengthMs(clock, wrapCount);
-  const lagMs = clock.isRunning
-    ? Math.max(0, getUnwrappedPlayerMs(clock, nowMs) - unwrappedMs)
-    : 0;
-  const isRunning = state === "playing" && (hasAdvanced || clock.isRunning);
+  const isRunning = state === "playing";
+  const lagMs =
+    isRunning && clock.isRunning
+      ? Math.max(0, getUnwrappedPlayerMs(clock, nowMs) - unwrappedMs)
+      : 0;
   return updateClock(clock, nowMs, {
     wrapCount,
     reportedMs: timeMs,
-    anchorMs:
-      unwrappedMs + (isRunning ? lagMs * (1 - LAGGING_REPORT_WEIGHT) : 0),
+    anchorMs: unwrappedMs + lagMs * (1 - LAGGING_REPORT_WEIGHT),
     rate,
     isRunning,
-    pendingSeek: null,
+    soughtAtMs: isRunning ? null : clock.soughtAtMs,
   });
 }

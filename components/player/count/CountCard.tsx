@@ -71,9 +71,14 @@ function Heading({ state, color, isDense }: HeadingProps): ReactNode {
         >
           {title}
         </Text>
-        <Text variant="overline" isCompact style={{ color }}>
-          {shortOverline}
-        </Text>
+        <View style={styles.line}>
+          {state.warning && (
+            <Icon symbol={icons.bolt} size={14} color={color} />
+          )}
+          <Text variant="overline" isCompact style={{ color }}>
+            {shortOverline}
+          </Text>
+        </View>
       </View>
     );
   }
@@ -120,7 +125,7 @@ const FullscreenButton = memo(function FullscreenButton({
 
 const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", gap: spacing.xxs },
-  denseHeading: { alignItems: "baseline", gap: spacing.sm },
+  denseHeading: { gap: spacing.sm },
   besideButton: { marginRight: spacing.xl },
   shrinking: { flexShrink: 1 },
   button: {

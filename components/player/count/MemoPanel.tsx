@@ -49,7 +49,7 @@ export function MemoPanel({
             {nextMemo.text}
           </Text>
           <Text variant="caption" color="textSecondary" isCompact isTabular>
-            {t("player.count.memoIn", { beats: nextMemo.remainingBeatCount })}
+            {t("player.count.inShort", { beats: nextMemo.remainingBeatCount })}
           </Text>
         </View>
       )}

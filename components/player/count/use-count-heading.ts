@@ -21,7 +21,9 @@ export function useCountHeading(state: CountState): CountHeading {
   const notice = getNotice();
   return {
     title,
-    shortOverline: notice ?? t("player.count.bar", { bar: state.barNumber }),
+    shortOverline: state.warning
+      ? t("player.count.inShort", { beats: state.warning.remainingBeatCount })
+      : (notice ?? t("player.count.bar", { bar: state.barNumber })),
     overline:
       notice ??
       t("player.count.barOfPhrase", {

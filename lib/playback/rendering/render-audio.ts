@@ -22,7 +22,10 @@ export const FADE_FRAME_COUNT = convertMsToFrames(3);
 const CHUNK_FRAME_COUNT = 2 ** 18;
 
 export type RenderJob = {
-  fileStore: FileStore;
+  fileStore: Pick<
+    FileStore,
+    "getByteCount" | "readRange" | "writeFile" | "writeRange" | "copyFile"
+  >;
   /** The song's clean WAV copy, which is only read. */
   source: StoredFile;
   destination: StoredFile;
