@@ -3,7 +3,7 @@ import { createSong } from "@/test-support/create-song";
 
 import { createSongFile } from "../support/audio-fixtures";
 import { addSampleSongs, importSong, openSong } from "../support/library";
-import { getButton, jumpToBar, waitForMedia } from "../support/player";
+import { getButton, jumpToBar, readGrid, waitForMedia } from "../support/player";
 import { seedRecords, test } from "../support/test";
 import { captureScreen } from "./capture";
 
@@ -32,10 +32,7 @@ test("sample song", async ({ page }) => {
   await getButton(page, "Show tutorial").click();
   await captureScreen(page, "player-tutorial");
 
-  const { beatTimesMs, phraseStarts } = await page.evaluate(
-    (id) => JSON.parse(localStorage.getItem(`conteo\\song:${id}:grid`)).value,
-    songId,
-  );
+  const { beatTimesMs, phraseStarts } = await readGrid(page, songId);
   const getTimeMs = (beatOffset) => beatTimesMs[phraseStarts[2] + beatOffset];
   const memos = [
     { beatIndex: phraseStarts[2] - 4, text: "Spot turn" },

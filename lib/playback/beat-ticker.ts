@@ -5,7 +5,7 @@ import { getHeardTimeMs } from "./clock";
 import type { PlaybackAtoms } from "./playback-atoms";
 
 /** A timer, a render and the next frame take about this long, so a beat is announced early. */
-const RENDER_LEAD_MS = 14;
+const RENDER_LEAD_MS = 16;
 /** Bounds the timer's rate while the clock holds just short of a beat. */
 const MIN_TIMEOUT_MS = 4;
 
@@ -22,7 +22,7 @@ export function startBeatTicker(
     if (!grid) return store.set(beatIndexAtom, -1);
 
     const clock = store.get(clockAtom);
-    const timeMs = getHeardTimeMs(clock, Date.now(), RENDER_LEAD_MS);
+    const timeMs = getHeardTimeMs(clock, Date.now(), RENDER_LEAD_MS * clock.rate);
     const beatIndex = getBeatIndexAt(grid, timeMs);
     store.set(beatIndexAtom, beatIndex);
 
