@@ -14,7 +14,7 @@ const MAX_SAMPLE_COUNT = 128;
 const BEAT_JITTER_MS = 10;
 /** A mean error above this means that the two grids are not of one recording. */
 const MAX_MEAN_ERROR_MS = 40;
-/** An offset this close to one that the copies' lengths predict counts as predicted. */
+/** An offset further than this from one that the copies' lengths predict gets no credit for it. */
 const PREDICTION_TOLERANCE_MS = 80;
 /** Weaker than the prediction, because the sender may have corrected the phrases. */
 const PHRASE_WEIGHT = 0.5;
@@ -114,9 +114,10 @@ function findOffsetMs(source: Recording, target: Recording): number | null {
   const targetPhrasesMs = getPhraseStartTimesMs(target.grid);
   const getCost = ({ offsetMs, meanErrorMs }: Alignment): number =>
     meanErrorMs / BEAT_JITTER_MS +
-    Number(
-      predictedOffsetsMs.every(
-        (ms) => Math.abs(ms - offsetMs) > PREDICTION_TOLERANCE_MS,
+    Math.min(
+      1,
+      ...predictedOffsetsMs.map(
+        (ms) => Math.abs(ms - offsetMs) / PREDICTION_TOLERANCE_MS,
       ),
     ) +
     PHRASE_WEIGHT *
