@@ -41,7 +41,8 @@ export function SlotPromptSheet({
   function saveSlot(slotName: string): void {
     runAndClose(
       (store) => store.set(saveSlotAtom, songId, slotNumber, slotName),
-      t("notes.slots.saved", { slotNumber }),
+      // A new slot is confirmed by its row; an overwritten one looks unchanged.
+      type === "overwrite" ? t("notes.slots.saved", { slotNumber }) : undefined,
     );
   }
 

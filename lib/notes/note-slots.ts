@@ -17,7 +17,7 @@ import {
 } from "./note-file";
 
 export const SLOT_COUNT = 10;
-export const SLOT_NUMBERS = Array.from(
+const SLOT_NUMBERS = Array.from(
   { length: SLOT_COUNT },
   (_, index) => index + 1,
 );

@@ -13,7 +13,7 @@ import { NoteError } from "./note-file";
 function getErrorKey(error: unknown): TranslationKey {
   if (error instanceof GridCapacityError) return "notes.error.tooFewBeats";
   if (error instanceof NoteError) return "notes.error.slotUnreadable";
-  return "notes.error.saveFailed";
+  return "common.saveFailed";
 }
 
 /** Runs a change to saved data, and returns whether it succeeded. */
