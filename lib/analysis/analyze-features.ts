@@ -1,23 +1,21 @@
-import type { DanceStyle, Grid } from "@/lib/grid/grid";
+import { MAX_BPM, MIN_BPM, type DanceStyle, type Grid } from "@/lib/grid/grid";
 
-import { AnalysisError } from "./analysis-error";
 import { findAudibleRange } from "./audible-range";
 import type { AudioFeatures } from "./audio-features";
 import { buildGrid, computeBpm } from "./build-grid";
-import { createChromaReader } from "./chroma";
-import { computeEighthFeatures } from "./eighth-features";
-import { trackEighths } from "./eighth-tracker";
-import { decodeMeasures } from "./measure-positions";
-import { detectOnsets } from "./onsets";
+import { adaptDecoding, listMeasureStarts } from "./measure-positions";
 import { findPhrases } from "./phrases";
 import { createScheduler } from "./scheduler";
-import { EIGHTHS_PER_MEASURE, STYLE_TEMPLATES } from "./style-templates";
-import { computeAutocorrelation, estimateTempo } from "./tempo";
+import { findBestCandidate } from "./style-candidates";
+import { STYLE_TEMPLATES } from "./style-templates";
 
-const MIN_EIGHTH_COUNT = 4 * EIGHTHS_PER_MEASURE;
+/** Under this margin, another eighth of the measure fits the 1 almost as well. */
 const MIN_CONFIDENT_MARGIN = 0.11;
-const MIN_CONFIDENT_CLARITY = 0.1;
-const OUT_OF_RANGE_MATCH_RATIO = 0.7;
+/** Noise and speech stay under this tempo clarity. */
+const MIN_CONFIDENT_CLARITY = 0.07;
+/** Share of the work that is done when each stage starts. */
+const COUNT_START_FRACTION = 0.75;
+const PHRASES_START_FRACTION = 0.85;
 
 export type AnalysisStage = "beats" | "count" | "phrases";
 
@@ -47,72 +45,54 @@ export interface AnalysisResult {
   isConfident: boolean;
 }
 
+function validateTargetBpm(targetBpm: number | undefined): void {
+  if (targetBpm === undefined || (targetBpm >= MIN_BPM && targetBpm <= MAX_BPM))
+    return;
+  throw new RangeError(
+    `targetBpm must be from ${MIN_BPM} to ${MAX_BPM}, received ${targetBpm}`,
+  );
+}
+
 /** Finds the beats, the 1 and the phrases. Rejects with an AnalysisError if there are none. */
 export async function analyzeFeatures(
   songFeatures: AudioFeatures,
   { style, targetBpm, signal, onProgress }: AnalysisOptions = {},
 ): Promise<AnalysisResult> {
+  validateTargetBpm(targetBpm);
   const scheduler = createScheduler(signal);
   onProgress?.({ stage: "beats", fraction: 0, bpm: null });
   const { features, startMs } = await findAudibleRange(songFeatures, scheduler);
-  const onsets = await detectOnsets(features, scheduler);
-  const autocorrelation = await computeAutocorrelation(
-    onsets.envelope,
+  const candidate = await findBestCandidate(
+    features,
+    {
+      style,
+      targetBpm,
+      onProgress: (fraction) =>
+        onProgress?.({
+          stage: "beats",
+          fraction: fraction * COUNT_START_FRACTION,
+          bpm: null,
+        }),
+    },
     scheduler,
   );
-  const readChroma = createChromaReader(features.pitchSignal, scheduler);
-  const styles: DanceStyle[] = style ? [style] : ["bachata", "salsa"];
-  const candidates = [];
-  for (const style of styles) {
-    const tempo = estimateTempo(autocorrelation, style, targetBpm);
-    const frames = await trackEighths(features, onsets, tempo.bpm, scheduler);
-    if (frames.length < MIN_EIGHTH_COUNT) {
-      throw new AnalysisError(
-        "noBeat",
-        `found ${frames.length} eighths, expected at least ${MIN_EIGHTH_COUNT}`,
-      );
-    }
-    const eighths = await computeEighthFeatures(
-      features,
-      onsets,
-      frames,
-      await readChroma(frames),
-      scheduler,
-    );
-    const { match } = await decodeMeasures(
-      eighths.cues,
-      frames.length,
-      STYLE_TEMPLATES[style],
-      scheduler,
-      0,
-    );
-    const score = tempo.isInUsualRange
-      ? match
-      : match * OUT_OF_RANGE_MATCH_RATIO;
-    candidates.push({ style, tempo, frames, eighths, score });
-  }
-  const best = candidates.reduce((first, second) =>
-    second.score > first.score ? second : first,
-  );
-  const { frames, eighths, tempo } = best;
+  const { eighths, tempo, decoding } = candidate;
+  const { frames } = eighths;
   const bpm = computeBpm(frames);
-  onProgress?.({ stage: "count", fraction: 0.6, bpm });
-  const { positions, margin } = await decodeMeasures(
-    eighths.cues,
-    frames.length,
-    STYLE_TEMPLATES[best.style],
+
+  onProgress?.({ stage: "count", fraction: COUNT_START_FRACTION, bpm });
+  const template = STYLE_TEMPLATES[candidate.style];
+  const { positions, margin } = await adaptDecoding(
+    eighths,
+    decoding,
+    template,
     scheduler,
   );
-  onProgress?.({ stage: "phrases", fraction: 0.8, bpm });
-  const measureStarts = [];
-  for (
-    let eighth = 0;
-    eighth + EIGHTHS_PER_MEASURE <= frames.length;
-    eighth++
-  ) {
-    if (positions[eighth] === 0) measureStarts.push(eighth);
-  }
+
+  onProgress?.({ stage: "phrases", fraction: PHRASES_START_FRACTION, bpm });
+  const measureStarts = listMeasureStarts(positions);
   const phraseMeasures = await findPhrases(eighths, measureStarts, scheduler);
+
   onProgress?.({ stage: "phrases", fraction: 1, bpm });
   return {
     grid: buildGrid({
@@ -122,7 +102,7 @@ export async function analyzeFeatures(
       measureStarts,
       phraseMeasures,
     }),
-    style: best.style,
+    style: candidate.style,
     isConfident:
       margin >= MIN_CONFIDENT_MARGIN && tempo.clarity >= MIN_CONFIDENT_CLARITY,
   };

@@ -2,7 +2,13 @@ import type { AudioFeatures } from "./audio-features";
 import { PITCH_CLASS_COUNT, type Chroma } from "./chroma";
 import type { Onsets } from "./onsets";
 import type { Scheduler } from "./scheduler";
-import { standardizeValues, subtractLocalMean, sumRange } from "./statistics";
+import {
+  clampValue,
+  computeMean,
+  standardizeValues,
+  subtractLocalMean,
+  sumRange,
+} from "./statistics";
 
 /** A stroke belongs to an eighth from 23 ms before it to 46 ms after it. */
 const ACCENT_LEAD_FRAME_COUNT = 2;
@@ -11,21 +17,25 @@ const LEVEL_FLOOR_RATIO = 0.1;
 /** A cue is compared with the measure on each side, not with the whole song. */
 const CONTRAST_RADIUS = 8;
 const CUE_Z_SCORE_LIMIT = 3;
+/** The pulse is firm while the onsets within PULSE_RADIUS eighths reach this share of their mean. */
+const FIRM_PULSE_RATIO = 1 / 3;
+const PULSE_RADIUS = 4;
+const MIN_PULSE_CERTAINTY = 0.15;
 const EIGHTHS_PER_RANGE = 2048;
 
 type Band = 0 | 1 | 2 | 3 | 4 | 5 | 6;
 export type CueName =
-  | `accent${Band}`
-  | `level${Band}`
-  | `chordChange${2 | 4 | 8}`
-  | `bassChange${2 | 4}`;
+  `accent${Band}` | `level${Band}` | `chordChange${4 | 8}` | "bassChange4";
 
 export interface EighthFeatures {
+  frames: number[];
   /** Log energy, by band and then by eighth. */
   levels: Float32Array[];
   chroma: Chroma;
   /** How much each eighth stands out from its neighbours in each cue, as a z-score. */
-  cues: Map<CueName, Float32Array>;
+  cues: Record<CueName, Float32Array>;
+  /** How surely the tracker kept count through each eighth, up to 1. */
+  pulseCertainties: Float32Array;
 }
 
 function computeAccents(flux: Float32Array, frames: number[]): Float32Array {
@@ -113,9 +123,26 @@ function measureChange(
   return norm > 0 ? 1 - product / norm : 0;
 }
 
+/** Returns 1 where the eighths fall on onsets, down to MIN_PULSE_CERTAINTY in a pause. */
+function computePulseCertainties(
+  envelope: Float32Array,
+  frames: number[],
+): Float32Array {
+  const strengths = Float32Array.from(frames, (frame) => envelope[frame]);
+  const firmStrength = FIRM_PULSE_RATIO * Math.abs(computeMean(strengths)) || 1;
+  const deviations = subtractLocalMean(strengths, PULSE_RADIUS);
+  return strengths.map((strength, eighth) =>
+    clampValue(
+      (strength - deviations[eighth]) / firmStrength,
+      MIN_PULSE_CERTAINTY,
+      1,
+    ),
+  );
+}
+
 export async function computeEighthFeatures(
   { bandEnergies }: AudioFeatures,
-  { bandFluxes, bandMeans }: Onsets,
+  { bandFluxes, bandMeans, envelope }: Onsets,
   frames: number[],
   chroma: Chroma,
   scheduler: Scheduler,
@@ -130,30 +157,25 @@ export async function computeEighthFeatures(
     [chroma.mid, chroma.bass],
     accumulateChroma,
   );
-  const rawCues: [CueName, Float32Array][] = [
-    ...accents.map((values, band): [CueName, Float32Array] => [
-      `accent${band as Band}`,
-      values,
-    ]),
-    ...levels.map((values, band): [CueName, Float32Array] => [
-      `level${band as Band}`,
-      values,
-    ]),
-    ["chordChange2", await computeChanges(mid, 2, scheduler)],
-    ["chordChange4", await computeChanges(mid, 4, scheduler)],
-    ["chordChange8", await computeChanges(mid, 8, scheduler)],
-    ["bassChange2", await computeChanges(bass, 2, scheduler)],
-    ["bassChange4", await computeChanges(bass, 4, scheduler)],
+  const rawCues = [
+    ...accents.map((values, band) => [`accent${band}`, values] as const),
+    ...levels.map((values, band) => [`level${band}`, values] as const),
+    ["chordChange4", await computeChanges(mid, 4, scheduler)] as const,
+    ["chordChange8", await computeChanges(mid, 8, scheduler)] as const,
+    ["bassChange4", await computeChanges(bass, 4, scheduler)] as const,
   ];
-  const cues = await scheduler.mapItems(
-    rawCues,
-    ([name, values]): [CueName, Float32Array] => [
-      name,
-      standardizeValues(
-        subtractLocalMean(values, CONTRAST_RADIUS),
-        CUE_Z_SCORE_LIMIT,
-      ),
-    ],
-  );
-  return { levels, chroma, cues: new Map(cues) };
+  const cues = await scheduler.mapItems(rawCues, ([name, values]) => [
+    name,
+    standardizeValues(
+      subtractLocalMean(values, CONTRAST_RADIUS),
+      CUE_Z_SCORE_LIMIT,
+    ),
+  ]);
+  return {
+    frames,
+    levels,
+    chroma,
+    cues: Object.fromEntries(cues),
+    pulseCertainties: computePulseCertainties(envelope, frames),
+  };
 }

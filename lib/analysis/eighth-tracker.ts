@@ -1,17 +1,24 @@
+import { findLastIndexAtMost } from "@/lib/grid/counting";
+
 import { FRAME_RATE, type AudioFeatures } from "./audio-features";
 import type { Onsets } from "./onsets";
 import type { Scheduler } from "./scheduler";
 import { findMaximumIndex, sumRange } from "./statistics";
 
 /** The shortest and longest step from one eighth to the next, in periods. */
-const MIN_STEP_RATIO = 0.75;
-const MAX_STEP_RATIO = 1.3;
+const MIN_STEP_RATIO = 0.82;
+const MAX_STEP_RATIO = 1.22;
 /** Cost of a step per squared log ratio to the period; higher follows the onsets less. */
 const TIGHTNESS = 200;
 /** An eighth at either end is dropped under this energy, relative to the band means. */
 const SILENT_EIGHTH_RATIO = 0.01;
 const SILENCE_WINDOW_FRAME_COUNT = 6;
-const FRAMES_PER_RANGE = 8192;
+/** The expected step is constant for 6 s at a time. */
+const FRAMES_PER_PERIOD = 512;
+/** The local tempo is the mean over two 8-counts on each side. */
+const LOCAL_PERIOD_RADIUS = 32;
+const DRIFT_TOLERANCE = 0.01;
+const MAX_RETRACK_COUNT = 2;
 
 interface StepCosts {
   minStep: number;
@@ -62,8 +69,8 @@ function extendPaths(
   }
 }
 
-function traceBestPath({ scores, steps }: Paths, maxStep: number): number[] {
-  const tailStart = Math.max(0, scores.length - maxStep);
+function traceBestPath({ scores, steps }: Paths, lastPeriod: number): number[] {
+  const tailStart = Math.max(0, scores.length - lastPeriod);
   let frame = tailStart + findMaximumIndex(scores.subarray(tailStart));
   const frames = [frame];
   while (steps[frame] > 0) {
@@ -97,9 +104,48 @@ function trimSilentEighths(
   return frames.slice(start, end);
 }
 
+/** Returns the mean step of `frames` around each range of FRAMES_PER_PERIOD frames. */
+function measureLocalPeriods(frames: number[], rangeCount: number): number[] {
+  return Array.from({ length: rangeCount }, (_, range) => {
+    const center = findLastIndexAtMost(
+      frames,
+      (range + 0.5) * FRAMES_PER_PERIOD,
+    );
+    const first = Math.max(0, center - LOCAL_PERIOD_RADIUS);
+    const last = Math.min(frames.length - 1, center + LOCAL_PERIOD_RADIUS);
+    return (frames[last] - frames[first]) / (last - first);
+  });
+}
+
+/** `periods` holds the expected step for each range of FRAMES_PER_PERIOD frames. */
+async function findBestPath(
+  envelope: Float32Array,
+  periods: number[],
+  scheduler: Scheduler,
+): Promise<number[]> {
+  const paths = {
+    scores: new Float64Array(envelope.length),
+    steps: new Uint8Array(envelope.length),
+  };
+  await scheduler.forEachRange(
+    envelope.length,
+    FRAMES_PER_PERIOD,
+    (start, end) =>
+      extendPaths(
+        paths,
+        envelope,
+        createStepCosts(periods[start / FRAMES_PER_PERIOD]),
+        start,
+        end,
+      ),
+  );
+  return traceBestPath(paths, Math.ceil(periods[periods.length - 1]));
+}
+
 /**
  * Returns the frame of every eighth note, by dynamic programming. Tracking eighths lets
  * off-beat accents support the pulse, where tracking beats would make them compete with it.
+ * Bands speed up, so it tracks again at the local tempo of the last path if that has drifted.
  */
 export async function trackEighths(
   features: AudioFeatures,
@@ -107,19 +153,18 @@ export async function trackEighths(
   bpm: number,
   scheduler: Scheduler,
 ): Promise<number[]> {
-  const stepCosts = createStepCosts((30 * FRAME_RATE) / bpm);
-  const paths = {
-    scores: new Float64Array(envelope.length),
-    steps: new Uint8Array(envelope.length),
-  };
-  await scheduler.forEachRange(
-    envelope.length,
-    FRAMES_PER_RANGE,
-    (start, end) => extendPaths(paths, envelope, stepCosts, start, end),
-  );
-  return trimSilentEighths(
-    traceBestPath(paths, stepCosts.maxStep),
-    features,
-    bandMeans,
-  );
+  const rangeCount = Math.ceil(envelope.length / FRAMES_PER_PERIOD);
+  let periods = new Array<number>(rangeCount).fill((30 * FRAME_RATE) / bpm);
+  let frames = await findBestPath(envelope, periods, scheduler);
+  for (let pass = 0; pass < MAX_RETRACK_COUNT; pass++) {
+    const localPeriods = measureLocalPeriods(frames, rangeCount);
+    const hasDrift = periods.some(
+      (period, range) =>
+        Math.abs(localPeriods[range] / period - 1) > DRIFT_TOLERANCE,
+    );
+    if (!hasDrift) break;
+    periods = localPeriods;
+    frames = await findBestPath(envelope, periods, scheduler);
+  }
+  return trimSilentEighths(frames, features, bandMeans);
 }

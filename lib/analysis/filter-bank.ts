@@ -9,8 +9,8 @@ const EVEN_COEFFICIENT = 0.5899;
 const ODD_COEFFICIENT = 0.1413;
 /** Keeps the filters' state out of the denormal range, where arithmetic is slow. */
 const DENORMAL_OFFSET = 1e-15;
-/** Three splits, each with two allpasses. */
-const STATE_SIZE = 6;
+/** Three splits, each with the last input and output of two allpasses. */
+const STATE_SIZE = 12;
 
 export interface FilterBankOutput {
   bandEnergies: Float32Array[];
@@ -26,11 +26,14 @@ interface OctaveSplit {
 
 /**
  * Runs three cascaded half-band splits over whole frames, continuing from `state`.
+ * An allpass is `y = gain * (x - previousY) + previousX`. The sum of a split's two
+ * allpasses is twice its low band, and their difference twice its high band.
  *
- * Shaped for Hermes, where an array access costs as much as five multiplications: the
- * splits are nested loops that pass samples in local variables, so each input is read
- * once and only one sample in eight is written. A split's gain of 2 is removed at the end.
+ * Shaped for Hermes, which interprets every array access and loop step: one iteration takes
+ * 8 samples through all three splits (a, b and c) in local variables, and `do…while` spares
+ * the copies of those variables that a `for` makes in each iteration.
  */
+// prettier-ignore
 function splitThreeOctaves(
   input: Float32Array,
   frameSize: number,
@@ -39,69 +42,64 @@ function splitThreeOctaves(
   const frameCount = input.length / frameSize;
   const highEnergies = [0, 1, 2].map(() => new Float32Array(frameCount));
   const lowSignal = new Float32Array(input.length / PITCH_DECIMATION);
-  const evenGain = EVEN_COEFFICIENT;
-  const oddGain = ODD_COEFFICIENT;
-  let evenState1 = state[0],
-    oddState1 = state[1];
-  let evenState2 = state[2],
-    oddState2 = state[3];
-  let evenState3 = state[4],
-    oddState3 = state[5];
-  let inputIndex = 0;
-  let lowIndex = 0;
-  for (let frame = 0; frame < frameCount; frame++) {
-    let energy1 = 0,
-      energy2 = 0,
-      energy3 = 0;
-    const frameEnd = inputIndex + frameSize;
-    while (inputIndex < frameEnd) {
-      let evenIn3 = 0,
-        oddIn3 = 0;
-      for (let pair2 = 0; pair2 < 2; pair2++) {
-        let evenIn2 = 0,
-          oddIn2 = 0;
-        for (let pair1 = 0; pair1 < 2; pair1++) {
-          const evenIn1 = input[inputIndex++] + DENORMAL_OFFSET;
-          const oddIn1 = input[inputIndex++] + DENORMAL_OFFSET;
-          const even1 = evenGain * evenIn1 + evenState1;
-          const odd1 = oddGain * oddIn1 + oddState1;
-          evenState1 = evenIn1 - evenGain * even1;
-          oddState1 = oddIn1 - oddGain * odd1;
-          const high1 = even1 - odd1;
-          energy1 += high1 * high1;
-          evenIn2 = oddIn2;
-          oddIn2 = even1 + odd1;
-        }
-        const even2 = evenGain * evenIn2 + evenState2;
-        const odd2 = oddGain * oddIn2 + oddState2;
-        evenState2 = evenIn2 - evenGain * even2;
-        oddState2 = oddIn2 - oddGain * odd2;
-        const high2 = even2 - odd2;
-        energy2 += high2 * high2;
-        evenIn3 = oddIn3;
-        oddIn3 = even2 + odd2;
-      }
-      const even3 = evenGain * evenIn3 + evenState3;
-      const odd3 = oddGain * oddIn3 + oddState3;
-      evenState3 = evenIn3 - evenGain * even3;
-      oddState3 = oddIn3 - oddGain * odd3;
-      const high3 = even3 - odd3;
-      energy3 += high3 * high3;
-      lowSignal[lowIndex++] = (even3 + odd3) / 8;
-    }
+  // The unary plus tells the compiler that a value is a number, which removes type checks.
+  const evenGain = +EVEN_COEFFICIENT, oddGain = +ODD_COEFFICIENT;
+  let a6 = +state[0], a7 = +state[1], evenA = +state[2],  oddA = +state[3];
+  let b2 = +state[4], b3 = +state[5], evenB = +state[6],  oddB = +state[7];
+  let c0 = +state[8], c1 = +state[9], evenC = +state[10], oddC = +state[11];
+
+  for (let frame = 0, index = 0; frame < frameCount; frame++) {
+    let energyA = 0, energyB = 0, energyC = 0, high = 0;
+    evenA += DENORMAL_OFFSET; oddA += DENORMAL_OFFSET;
+    const end = index + +frameSize;
+    do {
+      const a0 = input[index], a1 = input[index + 1];
+      evenA = evenGain * (a0 - evenA) + a6;
+      oddA  = oddGain  * (a1 - oddA)  + a7;
+      high = evenA - oddA; energyA += high * high;
+      const b0 = evenA + oddA;
+
+      const a2 = input[index + 2], a3 = input[index + 3];
+      evenA = evenGain * (a2 - evenA) + a0;
+      oddA  = oddGain  * (a3 - oddA)  + a1;
+      high = evenA - oddA; energyA += high * high;
+      const b1 = evenA + oddA;
+
+      evenB = evenGain * (b0 - evenB) + b2;
+      oddB  = oddGain  * (b1 - oddB)  + b3;
+      high = evenB - oddB; energyB += high * high;
+      const nextC0 = evenB + oddB;
+
+      const a4 = input[index + 4], a5 = input[index + 5];
+      evenA = evenGain * (a4 - evenA) + a2;
+      oddA  = oddGain  * (a5 - oddA)  + a3;
+      high = evenA - oddA; energyA += high * high;
+      b2 = evenA + oddA;
+
+      a6 = input[index + 6]; a7 = input[index + 7];
+      evenA = evenGain * (a6 - evenA) + a4;
+      oddA  = oddGain  * (a7 - oddA)  + a5;
+      high = evenA - oddA; energyA += high * high;
+      b3 = evenA + oddA;
+
+      evenB = evenGain * (b2 - evenB) + b0;
+      oddB  = oddGain  * (b3 - oddB)  + b1;
+      high = evenB - oddB; energyB += high * high;
+      const nextC1 = evenB + oddB;
+
+      evenC = evenGain * (nextC0 - evenC) + c0;
+      oddC  = oddGain  * (nextC1 - oddC)  + c1;
+      high = evenC - oddC; energyC += high * high;
+      c0 = nextC0; c1 = nextC1;
+      lowSignal[index * 0.125] = (evenC + oddC) * 0.125;
+      index += 8;
+    } while (index < end);
     // Split n has frameSize / 2^n samples a frame and a power gain of 4^n.
-    highEnergies[0][frame] = energy1 / (2 * frameSize);
-    highEnergies[1][frame] = energy2 / (4 * frameSize);
-    highEnergies[2][frame] = energy3 / (8 * frameSize);
+    highEnergies[0][frame] = energyA / (2 * frameSize);
+    highEnergies[1][frame] = energyB / (4 * frameSize);
+    highEnergies[2][frame] = energyC / (8 * frameSize);
   }
-  state.set([
-    evenState1,
-    oddState1,
-    evenState2,
-    oddState2,
-    evenState3,
-    oddState3,
-  ]);
+  state.set([a6, a7, evenA, oddA, b2, b3, evenB, oddB, c0, c1, evenC, oddC]);
   return { highEnergies, lowSignal };
 }
 

@@ -2,66 +2,38 @@ import type { Chroma } from "./chroma";
 import {
   PATTERN_MEASURE_COUNT,
   type DistanceReader,
+  type MeasureDistances,
 } from "./measure-distances";
 import { computeRepetitionEdges } from "./repetition";
 import type { Scheduler } from "./scheduler";
-import { addWeighted, standardizeValues, sumRange } from "./statistics";
-import { EIGHTHS_PER_MEASURE } from "./style-templates";
-
-const LEVEL_STEP_WEIGHT = 0.5;
-const CHECKERBOARD_WEIGHT = 1.5;
-const FILL_WEIGHT = 0.7;
-const REPETITION_WEIGHT = 0.7;
-const LEVEL_STEP_EIGHTH_COUNT = PATTERN_MEASURE_COUNT * EIGHTHS_PER_MEASURE;
+import { addWeighted, standardizeValues } from "./statistics";
+const PATTERN_CHANGE_WEIGHT = 0.8;
+const TIMBRE_CHANGE_WEIGHT = 0.8;
+const BREAK_WEIGHT = 0.4;
+const FILL_WEIGHT = 0.6;
+const REPETITION_WEIGHT = 1;
 const CHECKERBOARD_RADIUS = 4;
+/** A measure's ending is compared with those one and two patterns away. */
+const FILL_LAGS = [-4, -2, 2, 4];
+/** Keeps the logarithm finite for a loop that repeats sample for sample. */
+const DISTANCE_FLOOR = 0.03;
 /** Share of each neighbour subtracted from a cue, so that its peak falls on one measure line. */
 const SHARPENING_WEIGHT = 0.25;
 const MEASURES_PER_RANGE = 256;
 
-export interface MeasureFeatures {
-  /** The first eighth of each whole measure. */
-  measureStarts: number[];
-  scaledLevels: Float32Array[];
-  chroma: Chroma;
-  getDistance: DistanceReader;
-}
-
-/** The band gets louder or softer, or an instrument enters. */
-function measureLevelStep(
-  { measureStarts, scaledLevels }: MeasureFeatures,
-  line: number,
-): number {
-  const middle = measureStarts[line];
-  const start = Math.max(0, middle - LEVEL_STEP_EIGHTH_COUNT);
-  const end = Math.min(
-    scaledLevels[0].length,
-    middle + LEVEL_STEP_EIGHTH_COUNT,
-  );
-  if (line === 0) return 0;
-  return Math.hypot(
-    ...scaledLevels.map(
-      (levels) =>
-        sumRange(levels, middle, end) / (end - middle) -
-        sumRange(levels, start, middle) / (middle - start),
-    ),
-  );
-}
-
-/** The measures on each side resemble each other more than those across the line. */
-function measureCheckerboard(
-  { measureStarts, getDistance }: MeasureFeatures,
+/** The measures on each side of `line` resemble each other more than those across it. */
+function measureChange(
+  getDistance: DistanceReader,
+  lagStep: number,
+  measureCount: number,
   line: number,
 ): number {
   const start = Math.max(0, line - CHECKERBOARD_RADIUS);
-  const end = Math.min(measureStarts.length, line + CHECKERBOARD_RADIUS);
+  const end = Math.min(measureCount, line + CHECKERBOARD_RADIUS);
   const across = { sum: 0, count: 0 };
   const within = { sum: 0, count: 0 };
   for (let earlier = start; earlier < end; earlier++) {
-    for (
-      let later = earlier + PATTERN_MEASURE_COUNT;
-      later < end;
-      later += PATTERN_MEASURE_COUNT
-    ) {
+    for (let later = earlier + lagStep; later < end; later += lagStep) {
       const pairs = earlier < line && later >= line ? across : within;
       pairs.sum += getDistance(earlier, later);
       pairs.count++;
@@ -71,17 +43,46 @@ function measureCheckerboard(
   return across.sum / across.count - within.sum / within.count;
 }
 
-/** The measure before the line breaks the pattern, as a drum fill does. */
-function measureFill(
-  { measureStarts, getDistance }: MeasureFeatures,
+/** The whole measure before `line` leaves the pattern. */
+function measureBreak(
+  { measureCount, getPatternDistance }: MeasureDistances,
   line: number,
 ): number {
-  if (line < 4 || line + 2 >= measureStarts.length) return 0;
+  if (line < 4 || line + 2 >= measureCount) return 0;
   return (
-    getDistance(line - 3, line - 1) +
-    getDistance(line - 1, line + 1) -
-    getDistance(line - 4, line - 2) -
-    getDistance(line, line + 2)
+    getPatternDistance(line - 3, line - 1) +
+    getPatternDistance(line - 1, line + 1) -
+    getPatternDistance(line - 4, line - 2) -
+    getPatternDistance(line, line + 2)
+  );
+}
+
+/** How unlike the endings around it the ending of `measure` is. */
+function measureEndingDeviation(
+  { measureCount, getEndingDistance }: MeasureDistances,
+  measure: number,
+): number {
+  let sum = 0;
+  let count = 0;
+  for (const lag of FILL_LAGS) {
+    const other = measure + lag;
+    if (other < 0 || other >= measureCount) continue;
+    const distance =
+      lag < 0
+        ? getEndingDistance(other, measure)
+        : getEndingDistance(measure, other);
+    sum += Math.log(distance + DISTANCE_FLOOR);
+    count++;
+  }
+  return sum / Math.max(1, count);
+}
+
+/** A percussionist announces a section with a fill that ends the measure before it. */
+function findFills(deviations: Float32Array): Float32Array {
+  return deviations.map((deviation, line) =>
+    line < 2
+      ? 0
+      : deviations[line - 1] - (deviations[line - 2] + deviation) / 2,
   );
 }
 
@@ -96,21 +97,38 @@ function sharpenPeaks(values: Float32Array): Float32Array {
 
 /** Returns the evidence that a section starts at each measure, as a z-score. */
 export async function computeNovelty(
-  features: MeasureFeatures,
+  distances: MeasureDistances,
+  chroma: Chroma,
+  measureStarts: number[],
   scheduler: Scheduler,
 ): Promise<Float32Array> {
-  const { measureStarts, chroma } = features;
-  const count = measureStarts.length;
-  const levelSteps = new Float32Array(count);
-  const checkerboard = new Float32Array(count);
-  const fills = new Float32Array(count);
-  await scheduler.forEachRange(count, MEASURES_PER_RANGE, (start, end) => {
-    for (let line = start; line < end; line++) {
-      levelSteps[line] = measureLevelStep(features, line);
-      checkerboard[line] = measureCheckerboard(features, line);
-      fills[line] = measureFill(features, line);
-    }
-  });
+  const { measureCount, getPatternDistance, getTimbreDistance } = distances;
+  const patternChanges = new Float32Array(measureCount);
+  const timbreChanges = new Float32Array(measureCount);
+  const breaks = new Float32Array(measureCount);
+  const endingDeviations = new Float32Array(measureCount);
+  await scheduler.forEachRange(
+    measureCount,
+    MEASURES_PER_RANGE,
+    (start, end) => {
+      for (let line = start; line < end; line++) {
+        patternChanges[line] = measureChange(
+          getPatternDistance,
+          PATTERN_MEASURE_COUNT,
+          measureCount,
+          line,
+        );
+        timbreChanges[line] = measureChange(
+          getTimbreDistance,
+          1,
+          measureCount,
+          line,
+        );
+        breaks[line] = measureBreak(distances, line);
+        endingDeviations[line] = measureEndingDeviation(distances, line);
+      }
+    },
+  );
   const chordEdges = await computeRepetitionEdges(
     chroma.mid,
     measureStarts,
@@ -122,12 +140,13 @@ export async function computeNovelty(
     scheduler,
   );
 
-  const novelty = new Float32Array(count);
+  const novelty = new Float32Array(measureCount);
   const addCue = (values: Float32Array, weight: number): void =>
     addWeighted(novelty, standardizeValues(values), weight);
-  addCue(sharpenPeaks(levelSteps), LEVEL_STEP_WEIGHT);
-  addCue(sharpenPeaks(checkerboard), CHECKERBOARD_WEIGHT);
-  addCue(fills, FILL_WEIGHT);
+  addCue(sharpenPeaks(patternChanges), PATTERN_CHANGE_WEIGHT);
+  addCue(sharpenPeaks(timbreChanges), TIMBRE_CHANGE_WEIGHT);
+  addCue(breaks, BREAK_WEIGHT);
+  addCue(findFills(endingDeviations), FILL_WEIGHT);
   addCue(sharpenPeaks(chordEdges), REPETITION_WEIGHT);
   addCue(sharpenPeaks(bassEdges), REPETITION_WEIGHT);
   return standardizeValues(novelty);

@@ -11,7 +11,6 @@ const FIRST_LOW_BAND = 5;
 /** The bass is slow to speak, so it times a beat less exactly than the other bands. */
 const BAND_WEIGHTS = [1, 1, 1, 1, 1, 1, 0.5];
 const ENVELOPE_Z_SCORE_LIMIT = 6;
-const FRAMES_PER_RANGE = 16_384;
 
 export interface Onsets {
   /** Mean energy of each band, raised a little for an empty band. */
@@ -22,47 +21,48 @@ export interface Onsets {
   envelope: Float32Array;
 }
 
-/** Writes the log ratio of each frame's energy to the recent maximum, where it is positive. */
-function fillBandFlux(
-  flux: Float32Array,
+/**
+ * Returns the log ratio of each frame's energy to the recent maximum where it is positive,
+ * and adds it to `strengths`, weighted for the band.
+ */
+function computeBandFlux(
   energies: Float32Array,
+  band: number,
   floor: number,
-  isLowBand: boolean,
-  start: number,
-  end: number,
-): void {
-  let previous1 = energies[start - 1] ?? 0;
-  let previous2 = energies[start - 2] ?? 0;
-  let previous3 = energies[start - 3] ?? 0;
-  for (let frame = start; frame < end; frame++) {
+  strengths: Float32Array,
+): Float32Array {
+  const frameCount = energies.length;
+  const flux = new Float32Array(frameCount);
+  const weight = BAND_WEIGHTS[band];
+  const isLowBand = band >= FIRST_LOW_BAND;
+  let previous1 = 0;
+  let previous2 = 0;
+  let previous3 = 0;
+  for (let frame = 0; frame < frameCount; frame++) {
     const energy = energies[frame];
     let recentMax = previous1 > previous2 ? previous1 : previous2;
     if (isLowBand && previous3 > recentMax) recentMax = previous3;
     if (energy > recentMax) {
-      flux[frame] = Math.log((energy + floor) / (recentMax + floor));
+      const rise = Math.log((energy + floor) / (recentMax + floor));
+      flux[frame] = rise;
+      strengths[frame] += weight * rise;
     }
     previous3 = previous2;
     previous2 = previous1;
     previous1 = energy;
   }
+  return flux;
 }
 
-/** Writes the weighted sum of the bands, smoothed with [0.5, 1, 0.5]. */
-function addToEnvelope(
-  envelope: Float32Array,
-  bandFluxes: Float32Array[],
-  start: number,
-  end: number,
-): void {
-  const bandCount = bandFluxes.length;
-  for (let frame = start; frame < end; frame++) {
-    let strength = 0;
-    for (let band = 0; band < bandCount; band++) {
-      strength += BAND_WEIGHTS[band] * bandFluxes[band][frame];
-    }
-    if (frame > 0) envelope[frame - 1] += 0.5 * strength;
-    envelope[frame] += strength;
-    envelope[frame + 1] += 0.5 * strength;
+/** Smooths in place with [0.5, 1, 0.5], since instruments never strike in exactly one frame. */
+function smoothStrengths(strengths: Float32Array): void {
+  let previous = 0;
+  let current = strengths[0];
+  for (let frame = 0, last = strengths.length - 1; frame < last; frame++) {
+    const next = strengths[frame + 1];
+    strengths[frame] = current + 0.5 * (previous + next);
+    previous = current;
+    current = next;
   }
 }
 
@@ -73,28 +73,18 @@ export async function detectOnsets(
   const rawMeans = await scheduler.mapItems(bandEnergies, computeMean);
   const totalMean = rawMeans.reduce((sum, mean) => sum + mean);
   const bandMeans = rawMeans.map((mean) => mean + EMPTY_BAND_RATIO * totalMean);
-  const bandFluxes = bandEnergies.map(() => new Float32Array(frameCount));
-  const envelope = new Float32Array(frameCount + 1);
-  await scheduler.forEachRange(frameCount, FRAMES_PER_RANGE, (start, end) => {
-    bandFluxes.forEach((flux, band) => {
-      const floor = BAND_FLOOR_RATIO * bandMeans[band];
-      fillBandFlux(
-        flux,
-        bandEnergies[band],
-        floor,
-        band >= FIRST_LOW_BAND,
-        start,
-        end,
-      );
-    });
-    addToEnvelope(envelope, bandFluxes, start, end);
-  });
-  return {
-    bandMeans,
-    bandFluxes,
-    envelope: standardizeValues(
-      envelope.subarray(0, frameCount),
-      ENVELOPE_Z_SCORE_LIMIT,
+  const envelope = new Float32Array(frameCount);
+  const bandFluxes = await scheduler.mapItems(bandEnergies, (energies, band) =>
+    computeBandFlux(
+      energies,
+      band,
+      BAND_FLOOR_RATIO * bandMeans[band],
+      envelope,
     ),
-  };
+  );
+  smoothStrengths(envelope);
+  await scheduler.yieldIfDue();
+  standardizeValues(envelope, ENVELOPE_Z_SCORE_LIMIT);
+  await scheduler.yieldIfDue();
+  return { bandMeans, bandFluxes, envelope };
 }

@@ -26,10 +26,13 @@ export interface PcmConverter {
 function quantizeSamples(samples: Float32Array): Int16Array {
   const count = samples.length;
   const pcm = new Int16Array(count);
+  // Hermes reads a local variable faster than a module's constant.
+  const scale = INT16_SCALE;
+  const max = INT16_MAX;
+  const min = INT16_MIN;
   for (let index = 0; index < count; index++) {
-    const value = samples[index] * INT16_SCALE;
-    pcm[index] =
-      value > INT16_MAX ? INT16_MAX : value < INT16_MIN ? INT16_MIN : value;
+    const value = samples[index] * scale;
+    pcm[index] = value > max ? max : value < min ? min : value;
   }
   return pcm;
 }
@@ -37,9 +40,11 @@ function quantizeSamples(samples: Float32Array): Int16Array {
 function mixGroups(pcm: Int16Array): Float32Array {
   const count = Math.floor(pcm.length / GROUP_SIZE);
   const mono = new Float32Array(count);
-  for (let index = 0, from = 0; index < count; index++, from += GROUP_SIZE) {
+  const scale = MONO_SCALE;
+  const step = GROUP_SIZE;
+  for (let index = 0, from = 0; index < count; index++, from += step) {
     mono[index] =
-      (pcm[from] + pcm[from + 1] + pcm[from + 2] + pcm[from + 3]) * MONO_SCALE;
+      (pcm[from] + pcm[from + 1] + pcm[from + 2] + pcm[from + 3]) * scale;
   }
   return mono;
 }

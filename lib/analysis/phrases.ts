@@ -2,7 +2,6 @@ import type { EighthFeatures } from "./eighth-features";
 import {
   computeMeasureDistances,
   PATTERN_MEASURE_COUNT,
-  scaleBySteadiness,
   type DistanceReader,
 } from "./measure-distances";
 import { computeNovelty } from "./novelty";
@@ -10,24 +9,42 @@ import type { Scheduler } from "./scheduler";
 import { computeMedian } from "./statistics";
 
 // All lengths are in measures, and all scores in standard deviations of the novelty.
-const MIN_PHRASE_LENGTH = 2;
 const MAX_PHRASE_LENGTH = 12;
 const MAX_PICKUP_LENGTH = 7;
 const MAX_LAST_PHRASE_LENGTH = 10;
 const BOUNDARY_COST = 1.5;
+/**
+ * A phrase is usually four 8-counts, or two. An odd length swaps the 1 and the 5, and most
+ * often comes from one added measure: a break of its own, or a tag on a full phrase.
+ */
+const LENGTH_SCORES: Partial<Record<number, number>> = {
+  8: 1,
+  4: -0.5,
+  9: -2.5,
+  1: -3,
+};
+const EVEN_LENGTH_SCORE = -1.5;
+const ODD_LENGTH_SCORE = -4;
+/** The last chord of a song is no phrase of its own. */
+const MIN_FULL_ENDING_LENGTH = 4;
+const SHORT_ENDING_SCORE = -1.5;
 /** Most songs begin on a 1. */
-const NO_PICKUP_SCORE = 2;
+const NO_PICKUP_SCORE = 1.5;
 const PICKUP_SCORE = -1;
 const SPREAD_WEIGHT = 4;
 /** A break is one odd measure, however different it sounds. */
 const MAX_RELATIVE_DISTANCE = 3;
 const MEASURES_PER_RANGE = 64;
 
-/** An odd length restarts the count, which swaps the 1 and the 5. */
 function scoreLength(length: number): number {
-  if (length === 8) return 1;
-  if (length === 4) return 0;
-  return length % 2 === 0 ? -1.5 : -4;
+  const fallback =
+    length % PATTERN_MEASURE_COUNT === 0 ? EVEN_LENGTH_SCORE : ODD_LENGTH_SCORE;
+  return LENGTH_SCORES[length] ?? fallback;
+}
+
+function scoreEnding(length: number): number {
+  if (length > MAX_LAST_PHRASE_LENGTH) return -Infinity;
+  return length < MIN_FULL_ENDING_LENGTH ? SHORT_ENDING_SCORE : 0;
 }
 
 function computeTypicalDistance(
@@ -107,11 +124,11 @@ async function choosePhraseStarts(
           const end = start + length;
           const score = scores[start] + uniformity[length];
           if (end === count) {
-            if (length <= MAX_LAST_PHRASE_LENGTH) offerPath(end, start, score);
+            offerPath(end, start, score + scoreEnding(length));
             continue;
           }
-          if (length >= MIN_PHRASE_LENGTH)
-            offerPath(end, start, score + scoreLength(length));
+
+          offerPath(end, start, score + scoreLength(length));
           if (start === 0 && length <= MAX_PICKUP_LENGTH) {
             offerPath(end, -1, PICKUP_SCORE + uniformity[length]);
           }
@@ -137,15 +154,16 @@ export async function findPhrases(
   measureStarts: number[],
   scheduler: Scheduler,
 ): Promise<number[]> {
-  const scaledLevels = await scheduler.mapItems(levels, scaleBySteadiness);
-  const getDistance = await computeMeasureDistances(
-    scaledLevels,
+  const distances = await computeMeasureDistances(
+    levels,
     measureStarts,
     scheduler,
   );
   const novelty = await computeNovelty(
-    { measureStarts, scaledLevels, chroma, getDistance },
+    distances,
+    chroma,
+    measureStarts,
     scheduler,
   );
-  return choosePhraseStarts(novelty, getDistance, scheduler);
+  return choosePhraseStarts(novelty, distances.getPatternDistance, scheduler);
 }

@@ -1,40 +1,49 @@
 import { PITCH_CLASS_COUNT } from "./chroma";
 import type { Scheduler } from "./scheduler";
 import { computeMean } from "./statistics";
-import { EIGHTHS_PER_MEASURE } from "./style-templates";
+import { EIGHTHS_PER_HALF_MEASURE } from "./style-templates";
 
 /** A measure is described by the chroma of its two halves. */
 const DESCRIPTOR_SIZE = 2 * PITCH_CLASS_COUNT;
-const HALF_MEASURE_SIZE = (EIGHTHS_PER_MEASURE / 2) * PITCH_CLASS_COUNT;
+const HALF_MEASURE_SIZE = EIGHTHS_PER_HALF_MEASURE * PITCH_CLASS_COUNT;
 const MIN_LAG = 2;
-const MAX_LAG = 255;
+/** A verse or chorus returns within 128 measures: 2.7 minutes of salsa, 4 of bachata. */
+const MAX_LAG = 128;
 /** A repeat counts as starting or ending when it holds for this many measures. */
 const EDGE_SPAN = 4;
+const MEASURES_PER_RANGE = 256;
 
-/** Returns the measure's harmony as a centred vector of unit length. */
+/** Writes the harmony of the measure at `firstEighth` as a centred vector of unit length. */
 function describeMeasure(
+  descriptor: Float32Array,
   chroma: Float32Array,
   firstEighth: number,
-): Float32Array {
-  const descriptor = new Float32Array(DESCRIPTOR_SIZE);
-  const offset = firstEighth * PITCH_CLASS_COUNT;
-  for (let index = 0; index < HALF_MEASURE_SIZE; index++) {
-    const pitchClass = index % PITCH_CLASS_COUNT;
-    descriptor[pitchClass] += chroma[offset + index];
-    descriptor[PITCH_CLASS_COUNT + pitchClass] +=
-      chroma[offset + HALF_MEASURE_SIZE + index];
-  }
-  const mean = computeMean(descriptor);
-  const centered = descriptor.map((value) => value - mean);
-  const length = Math.sqrt(computeDotProduct(centered, centered)) || 1;
-  return centered.map((value) => value / length);
-}
-
-function computeDotProduct(first: Float32Array, second: Float32Array): number {
+): void {
   let sum = 0;
-  for (let index = 0; index < DESCRIPTOR_SIZE; index++)
-    sum += first[index] * second[index];
-  return sum;
+  let squareSum = 0;
+  for (let index = 0; index < DESCRIPTOR_SIZE; index++) {
+    const halfOffset = index < PITCH_CLASS_COUNT ? 0 : HALF_MEASURE_SIZE;
+    const start =
+      firstEighth * PITCH_CLASS_COUNT +
+      halfOffset +
+      (index % PITCH_CLASS_COUNT);
+    let value = 0;
+    for (
+      let from = start;
+      from < start + HALF_MEASURE_SIZE;
+      from += PITCH_CLASS_COUNT
+    ) {
+      value += chroma[from];
+    }
+    descriptor[index] = value;
+    sum += value;
+    squareSum += value * value;
+  }
+  const mean = sum / DESCRIPTOR_SIZE;
+  const length = Math.sqrt(squareSum - sum * mean) || 1;
+  for (let index = 0; index < DESCRIPTOR_SIZE; index++) {
+    descriptor[index] = (descriptor[index] - mean) / length;
+  }
 }
 
 /** Adds to `edges` wherever the music starts or stops repeating itself `lag` measures later. */
@@ -43,14 +52,22 @@ function addEdgesAtLag(
   descriptors: Float32Array[],
   lag: number,
 ): void {
+  const size = DESCRIPTOR_SIZE;
+  const halfSize = PITCH_CLASS_COUNT;
   const pairCount = descriptors.length - lag;
   const totals = new Float32Array(pairCount + 1);
   for (let measure = 0, total = 0; measure < pairCount; measure++) {
-    const product = computeDotProduct(
-      descriptors[measure],
-      descriptors[measure + lag],
-    );
-    if (product > 0) total += product * product * product * product;
+    const first = descriptors[measure];
+    const second = descriptors[measure + lag];
+    let cosine = 0;
+    for (let index = 0; index < halfSize; index++)
+      cosine += first[index] * second[index];
+    // Measures whose first halves disagree cannot be alike, which saves half of those sums.
+    if (cosine > 0) {
+      for (let index = halfSize; index < size; index++)
+        cosine += first[index] * second[index];
+    }
+    if (cosine > 0) total += cosine * cosine * cosine * cosine;
     totals[measure + 1] = total;
   }
   for (let measure = EDGE_SPAN; measure + EDGE_SPAN <= pairCount; measure++) {
@@ -70,14 +87,24 @@ export async function computeRepetitionEdges(
   measureStarts: number[],
   scheduler: Scheduler,
 ): Promise<Float32Array> {
-  const descriptors = await scheduler.mapItems(measureStarts, (firstEighth) =>
-    describeMeasure(chroma, firstEighth),
+  const count = measureStarts.length;
+  const descriptors = measureStarts.map(
+    () => new Float32Array(DESCRIPTOR_SIZE),
   );
-  const edges = new Float32Array(measureStarts.length);
-  const maxLag = Math.min(MAX_LAG, measureStarts.length - 2 * EDGE_SPAN);
+  await scheduler.forEachRange(count, MEASURES_PER_RANGE, (start, end) => {
+    for (let measure = start; measure < end; measure++) {
+      describeMeasure(descriptors[measure], chroma, measureStarts[measure]);
+    }
+  });
+  const strengths = new Float32Array(count);
+  const maxLag = Math.min(MAX_LAG, count - 2 * EDGE_SPAN);
   for (let lag = MIN_LAG; lag <= maxLag; lag++) {
-    addEdgesAtLag(edges, descriptors, lag);
+    addEdgesAtLag(strengths, descriptors, lag);
     await scheduler.yieldIfDue();
   }
-  return edges.map(Math.sqrt);
+  // Near the ends no edge can be measured, which is no evidence against one.
+  const edges = strengths.map(Math.sqrt);
+  const measuredEnd = count - EDGE_SPAN + 1;
+  const mean = computeMean(edges.subarray(EDGE_SPAN, measuredEnd));
+  return edges.fill(mean, 0, EDGE_SPAN).fill(mean, measuredEnd);
 }

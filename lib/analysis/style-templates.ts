@@ -3,6 +3,7 @@ import type { DanceStyle } from "@/lib/grid/grid";
 import type { CueName } from "./eighth-features";
 
 export const EIGHTHS_PER_MEASURE = 8;
+export const EIGHTHS_PER_HALF_MEASURE = EIGHTHS_PER_MEASURE / 2;
 
 /** The weight of each cue on the eighths 1, 1&, 2, 2&, 3, 3&, 4 and 4& of a measure. */
 export type Template = Partial<Record<CueName, number[]>>;

@@ -1,0 +1,122 @@
+import type { DanceStyle } from "@/lib/grid/grid";
+
+import { AnalysisError } from "./analysis-error";
+import type { AudioFeatures } from "./audio-features";
+import { createChromaReader } from "./chroma";
+import { computeEighthFeatures, type EighthFeatures } from "./eighth-features";
+import { trackEighths } from "./eighth-tracker";
+import { decodeMeasures, type MeasureDecoding } from "./measure-positions";
+import { detectOnsets } from "./onsets";
+import type { Scheduler } from "./scheduler";
+import { EIGHTHS_PER_MEASURE, STYLE_TEMPLATES } from "./style-templates";
+import { computeAutocorrelation, estimateTempo, type Tempo } from "./tempo";
+
+/** Fastest first, so that the slower style can reuse its chroma. */
+const STYLES_BY_TEMPO: DanceStyle[] = ["salsa", "bachata"];
+/** Two 8-counts. */
+const MIN_EIGHTH_COUNT = 4 * EIGHTHS_PER_MEASURE;
+/** A style is less likely at a tempo that it is rarely danced to. */
+const UNUSUAL_TEMPO_WEIGHT = 0.5;
+/** A style is not tried when its tempo has less than this share of the other's weight. */
+const MIN_WEIGHT_SHARE = 0.45;
+
+/** Under this margin a style's pattern is not in the song at all. */
+const MIN_FITTING_MARGIN = 0.05;
+const SAME_TEMPO_TOLERANCE = 0.02;
+
+/** The song as heard in one style. */
+export interface StyleCandidate {
+  style: DanceStyle;
+  tempo: Tempo;
+  eighths: EighthFeatures;
+  decoding: MeasureDecoding;
+}
+
+interface SearchOptions {
+  style?: DanceStyle;
+  targetBpm?: number;
+  /** Called with the share of the search that is done. */
+  onProgress: (fraction: number) => void;
+}
+
+function weighTempo({ clarity, isInUsualRange }: Tempo): number {
+  return Math.max(0, clarity) * (isInUsualRange ? 1 : UNUSUAL_TEMPO_WEIGHT);
+}
+
+function scoreCandidate({ tempo, decoding }: StyleCandidate): number {
+  return decoding.match * Math.sqrt(weighTempo(tempo));
+}
+
+/**
+ * In music that fits neither style, salsa's pattern can put the bass, and so the count, on
+ * the off-beats. At a tempo that both styles share, bachata's straight pattern is safer.
+ */
+function chooseCandidate(candidates: StyleCandidate[]): StyleCandidate {
+  const best = candidates.reduce((leader, candidate) =>
+    scoreCandidate(candidate) > scoreCandidate(leader) ? candidate : leader,
+  );
+  if (best.decoding.margin >= MIN_FITTING_MARGIN) return best;
+  const straight = candidates.find(
+    ({ style, tempo }) =>
+      style === "bachata" &&
+      tempo.isInUsualRange &&
+      Math.abs(tempo.bpm / best.tempo.bpm - 1) < SAME_TEMPO_TOLERANCE,
+  );
+  return straight ?? best;
+}
+
+function listPlausibleTempos(
+  autocorrelation: Float32Array,
+  { style, targetBpm }: SearchOptions,
+): { style: DanceStyle; tempo: Tempo }[] {
+  const options = (style ? [style] : STYLES_BY_TEMPO).map((candidateStyle) => ({
+    style: candidateStyle,
+    tempo: estimateTempo(autocorrelation, candidateStyle, targetBpm),
+  }));
+  const bestWeight = Math.max(...options.map(({ tempo }) => weighTempo(tempo)));
+  return options.filter(
+    ({ tempo }) => weighTempo(tempo) >= MIN_WEIGHT_SHARE * bestWeight,
+  );
+}
+
+/** Tracks the song in each plausible style, and returns the one whose pattern fits best. */
+export async function findBestCandidate(
+  features: AudioFeatures,
+  options: SearchOptions,
+  scheduler: Scheduler,
+): Promise<StyleCandidate> {
+  const onsets = await detectOnsets(features, scheduler);
+  const autocorrelation = await computeAutocorrelation(
+    onsets.envelope,
+    scheduler,
+  );
+  const tempos = listPlausibleTempos(autocorrelation, options);
+  const readChroma = createChromaReader(features.pitchSignal, scheduler);
+  const candidates: StyleCandidate[] = [];
+  for (const [index, { style, tempo }] of tempos.entries()) {
+    options.onProgress((index + 1) / (tempos.length + 1));
+    const frames = await trackEighths(features, onsets, tempo.bpm, scheduler);
+    if (frames.length < MIN_EIGHTH_COUNT) continue;
+    const chroma = await readChroma(frames);
+    const eighths = await computeEighthFeatures(
+      features,
+      onsets,
+      frames,
+      chroma,
+      scheduler,
+    );
+    const decoding = await decodeMeasures(
+      eighths,
+      STYLE_TEMPLATES[style],
+      scheduler,
+    );
+    candidates.push({ style, tempo, eighths, decoding });
+  }
+  if (candidates.length === 0) {
+    throw new AnalysisError(
+      "noBeat",
+      `found fewer than ${MIN_EIGHTH_COUNT} eighth notes`,
+    );
+  }
+  return chooseCandidate(candidates);
+}
