@@ -19,9 +19,9 @@ export interface Scheduler {
 }
 
 /** React Native's AbortSignal has neither `throwIfAborted` nor `reason`. */
-function throwIfAborted(signal: AbortSignal | undefined): void {
+export function throwIfAborted(signal: AbortSignal | undefined): void {
   if (!signal?.aborted) return;
-  const error = new Error("analysis was aborted by its signal");
+  const error = new Error("signal was aborted");
   error.name = "AbortError";
   throw error;
 }
