@@ -25,6 +25,7 @@ import {
   setStoreOption,
 } from "./support/plan";
 import { getButton } from "./support/player";
+import { tapTempo } from "./support/tap-tempo";
 import { expect, seedRecords, test } from "./support/test";
 
 const TITLES = ["Uno", "Dos", "Tres", "Cuatro", "Cinco", "Seis"];
@@ -75,6 +76,25 @@ test("a purchase goes on with adding the fourth song", async ({ page }) => {
   await getButton(page, "Back").click();
   await expect(getSongButton(page, "Fourth").first()).toBeVisible();
   await expect(getLockedSongs(page)).toHaveCount(0);
+});
+
+test("acceptance 6: with 10 analyses used, Re-analyse is blocked and tap tempo on a video works", async ({
+  page,
+}) => {
+  await startWithSongs(page, 1, { "device-analyses-used": 9 });
+  await importSong(page, createSongFile("Class.mp4"));
+  await getButton(page, /^Tempo, /).click();
+  await getButton(page, /^Re-analyse song, /).click();
+  await expect(
+    page.getByText("You’ve used your 10 free analyses."),
+  ).toBeVisible();
+  await getButton(page, "Close").click();
+
+  await tapTempo(page, 100);
+  await getButton(page, "Close").click();
+  await expect(getButton(page, "Tempo, 100 BPM")).toBeVisible();
+  await getButton(page, "Back").click();
+  await expectUsage(page, "Analyses", "10 of 10");
 });
 
 test("acceptance 7: after a lapse the 3 most recently played songs stay open", async ({

@@ -3,13 +3,11 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 
 import { TutorialTarget } from "@/components/tutorial/TutorialTarget";
-import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { useAddPasskey, usePasskeys } from "@/lib/account/passkey-queries";
-import { ApiError } from "@/lib/api/api-error";
 import { icons } from "@/lib/theme/icons";
 
 import { PasskeyRow } from "./PasskeyRow";
@@ -41,16 +39,11 @@ export function PasskeySection(): ReactNode {
       {!addPasskey.isError && (
         <RequestErrorBanner error={error} onRetry={() => void refetch()} />
       )}
-      {addPasskey.error instanceof ApiError ? (
-        <RequestErrorBanner
-          error={addPasskey.error}
-          onRetry={() => addPasskey.mutate()}
-        />
-      ) : (
-        addPasskey.isError && (
-          <Banner message={t("account.passkeys.addFailed")} />
-        )
-      )}
+      <RequestErrorBanner
+        error={addPasskey.error}
+        deviceErrorMessage={t("account.passkeys.addFailed")}
+        onRetry={() => addPasskey.mutate()}
+      />
       <TutorialTarget name="account.addPasskey">
         <Button
           label={t("account.passkeys.add")}

@@ -3,12 +3,11 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet } from "react-native";
 
 import { TutorialTarget } from "@/components/tutorial/TutorialTarget";
-import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { TextField } from "@/components/ui/TextField";
 import { useRequestCode } from "@/lib/account/account-queries";
 import { usePasskeySignIn } from "@/lib/account/passkey-queries";
-import { ApiError, hasErrorCode } from "@/lib/api/api-error";
+import { hasErrorCode } from "@/lib/api/api-error";
 import { icons } from "@/lib/theme/icons";
 import { spacing } from "@/lib/theme/tokens";
 
@@ -86,11 +85,11 @@ function PasskeySignInButton(): ReactNode {
         isLoading={isPending}
         onPress={signIn}
       />
-      {error instanceof ApiError ? (
-        <RequestErrorBanner error={error} onRetry={signIn} />
-      ) : (
-        error && <Banner message={t("account.signIn.noPasskey")} />
-      )}
+      <RequestErrorBanner
+        error={error}
+        deviceErrorMessage={t("account.signIn.noPasskey")}
+        onRetry={signIn}
+      />
     </>
   );
 }

@@ -41,6 +41,7 @@ export function SignInScreen(): ReactNode {
     >
       {account && !account.handle && <HandleStep />}
       {!account && <CredentialSteps initialEmail={request?.email} />}
+      <LegalLinks />
     </Screen>
   );
 }
@@ -59,22 +60,19 @@ function CredentialSteps({
     );
   }
   return (
-    <>
-      <SignInCard
-        icon={icons.signIn}
-        title={t("account.signIn.heading")}
-        body={t("account.signIn.body")}
-      >
-        <SignInForm
-          initialEmail={email}
-          targetName="signIn.form"
-          onCodeSent={(sentEmail) => {
-            setEmail(sentEmail);
-            setIsCodeSent(true);
-          }}
-        />
-      </SignInCard>
-      <LegalLinks />
-    </>
+    <SignInCard
+      icon={icons.signIn}
+      title={t("account.signIn.heading")}
+      body={t("account.signIn.body")}
+    >
+      <SignInForm
+        initialEmail={email}
+        targetName="signIn.form"
+        onCodeSent={(sentEmail) => {
+          setEmail(sentEmail);
+          setIsCodeSent(true);
+        }}
+      />
+    </SignInCard>
   );
 }

@@ -16,6 +16,7 @@ import {
   getSessionToken,
   revokeEndedSession,
   startSession,
+  syncProfile,
 } from "./session";
 
 const ENTITLEMENT = {
@@ -71,6 +72,27 @@ test("a 401 ends the session and clears the token", async () => {
   await expect(scope.api.GET("/account")).rejects.toThrow();
   expect(scope.store.get(accountAtom)).toBeNull();
   expect(scope.services.tokenStore.getToken()).toBeNull();
+});
+
+describe("syncProfile", () => {
+  test("takes a handle that another device changed", async () => {
+    const scope = createSignedInScope();
+    mockServer({ "GET /account": () => createAccount({ handle: "lucia" }) });
+    await syncProfile(scope);
+    expect(scope.store.get(accountAtom).handle).toBe("lucia");
+  });
+
+  test("keeps a handle that was saved during the request", async () => {
+    const scope = createSignedInScope({ handle: null });
+    mockServer({
+      "GET /account": () => {
+        scope.store.set(accountAtom, createAccount({ handle: "lucia" }));
+        return createAccount({ handle: null });
+      },
+    });
+    await syncProfile(scope);
+    expect(scope.store.get(accountAtom).handle).toBe("lucia");
+  });
 });
 
 describe("revokeEndedSession", () => {

@@ -2,7 +2,7 @@ import type { QueryClient } from "@tanstack/react-query";
 import { createContext, use } from "react";
 
 import type { Schemas } from "@/lib/api/api-types";
-import { createApiClient, type ApiClient } from "@/lib/api/client";
+import { createApiClient, getData, type ApiClient } from "@/lib/api/client";
 import { clearQueryCache, createQueryClient } from "@/lib/api/query-client";
 import { i18n } from "@/lib/i18n/i18n";
 import {
@@ -67,6 +67,13 @@ export function startSession(
   store.set(accountAnalysesUsedAtom, account.analysesUsed);
   store.set(accountAtom, account);
   store.set(isOnboardedAtom, true);
+}
+
+export async function syncProfile({ store, api }: SessionScope): Promise<void> {
+  const cachedAccount = store.get(accountAtom);
+  const account = await getData(api.GET("/account"));
+  // An edit that was saved during the request is newer than this answer.
+  if (store.get(accountAtom) === cachedAccount) store.set(accountAtom, account);
 }
 
 /** Signs out at once, also offline. The token stays only until `revokeEndedSession` succeeds. */

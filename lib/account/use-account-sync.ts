@@ -2,13 +2,12 @@ import { useQuery } from "@tanstack/react-query";
 import { useAtomValue } from "jotai";
 import { useEffect } from "react";
 
-import { getData } from "@/lib/api/client";
 import { persistQueryCache } from "@/lib/api/query-client";
 import { analysesUsedAtom, isProAtom } from "@/lib/plan/plan-store";
 import { syncCounter, syncEntitlement } from "@/lib/plan/plan-sync";
 
 import { accountAtom } from "./account";
-import { revokeEndedSession, type SessionScope } from "./session";
+import { revokeEndedSession, syncProfile, type SessionScope } from "./session";
 
 const SYNC_INTERVAL_MS = 5 * 60 * 1000;
 
@@ -39,13 +38,6 @@ function useSyncTask(
     },
     queryClient,
   );
-}
-
-async function syncProfile({ store, api }: SessionScope): Promise<void> {
-  const cachedAccount = store.get(accountAtom);
-  const account = await getData(api.GET("/account"));
-  // An edit that was saved during the request is newer than this answer.
-  if (store.get(accountAtom) === cachedAccount) store.set(accountAtom, account);
 }
 
 /** Keeps the cached account, plan and counter in step with the server and the store. */

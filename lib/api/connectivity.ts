@@ -6,16 +6,19 @@ import { AppState } from "react-native";
 /** Tells react-query when the device connects and when the app returns to the foreground. */
 export function trackConnectivity(): void {
   onlineManager.setEventListener((setOnline) => {
-    let hasReceivedEvent = false;
+    let isInitialStateStale = false;
     const subscription = addNetworkStateListener(({ isConnected }) => {
-      hasReceivedEvent = true;
+      isInitialStateStale = true;
       setOnline(isConnected !== false);
     });
     // Android sends no event when the app starts with no network.
     void getNetworkStateAsync().then(({ isConnected }) => {
-      if (!hasReceivedEvent) setOnline(isConnected !== false);
+      if (!isInitialStateStale) setOnline(isConnected !== false);
     });
-    return () => subscription.remove();
+    return () => {
+      isInitialStateStale = true;
+      subscription.remove();
+    };
   });
   focusManager.setEventListener((setFocused) => {
     const subscription = AppState.addEventListener("change", (status) =>
