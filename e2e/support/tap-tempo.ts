@@ -1,4 +1,17 @@
 const TAP_COUNT = 4;
+/** react-native-web reports a press-in from a 50 ms timer, which must fire before the release. */
+const HOLD_DURATION_MS = 60;
+
+async function dispatchTap(element, { timeStamp, holdDurationMs }) {
+  const dispatchMouseEvent = (type) => {
+    const event = new MouseEvent(type, { bubbles: true });
+    Object.defineProperty(event, "timeStamp", { value: timeStamp });
+    element.dispatchEvent(event);
+  };
+  dispatchMouseEvent("mousedown");
+  await new Promise((resolve) => setTimeout(resolve, holdDurationMs));
+  dispatchMouseEvent("mouseup");
+}
 
 /**
  * Taps the open tap pad at exactly `bpm`. Each event carries its own timestamp, so the
@@ -8,12 +21,10 @@ export async function tapTempo(page, bpm) {
   const pad = page.getByRole("button", { name: "Tap the tempo" });
   const startMs = await page.evaluate(() => performance.now());
   for (let tapIndex = 0; tapIndex < TAP_COUNT; tapIndex++) {
-    await pad.evaluate((element, timeStamp) => {
-      for (const type of ["mousedown", "mouseup"]) {
-        const event = new MouseEvent(type, { bubbles: true, buttons: 1 });
-        Object.defineProperty(event, "timeStamp", { value: timeStamp });
-        element.dispatchEvent(event);
-      }
-    }, startMs + (tapIndex * 60_000) / bpm);
+    const timeStamp = startMs + (tapIndex * 60_000) / bpm;
+    await pad.evaluate(dispatchTap, {
+      timeStamp,
+      holdDurationMs: HOLD_DURATION_MS,
+    });
   }
 }
