@@ -40,12 +40,11 @@ export function startCalibration(
   }: Pick<Services, "fileStore" | "createAudioPlayer">,
   options: {
     songId: string;
-    title: string;
     speed: number;
     onError: (error: MediaError) => void;
   },
 ): Calibration {
-  const { songId, title, speed, onError } = options;
+  const { songId, speed, onError } = options;
   const intervalMs = CLICK_INTERVAL_MS * speed;
   const file = createRenditionFile(songId);
   const wav = createClickOnlyWav(
@@ -56,7 +55,7 @@ export function startCalibration(
   const sources = {
     async prepare() {
       await written;
-      return { uri: await fileStore.getUri(file), title, isRepeating: true };
+      return { uri: await fileStore.getUri(file), isRepeating: true };
     },
     release: () =>
       void Promise.allSettled([written]).then(() => fileStore.removeFile(file)),

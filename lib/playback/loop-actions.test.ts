@@ -178,3 +178,11 @@ test("changing the speed by hand turns the ramp off", async () => {
   await stepSpeed(1);
   expect(store.get(getSpeedRampAtom(songId)).isOn).toBe(false);
 });
+
+test("a bar jump from the loop's last bar returns to A", async () => {
+  const { store, beatIndexAtom, jumpBar } = await openLoop(8, 24);
+  const beatIndices = recordValues(store, beatIndexAtom);
+  jumpBar(1);
+  jumpBar(1);
+  expect(beatIndices).toEqual([16, 8]);
+});

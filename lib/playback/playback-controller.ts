@@ -35,7 +35,7 @@ export type PlaybackController<Player extends MediaPlayer = MediaPlayer> =
     togglePlay: () => void;
     seek: (timeMs: number) => void;
     seekToBeat: (beatIndex: number) => void;
-    /** Moves to the previous or next count of 1. */
+    /** Moves to the previous or next count of 1. From a loop's last bar, the next one is A. */
     jumpBar: (direction: -1 | 1) => void;
     /** Turns a speed ramp off. Steps on until a player that rounds rates takes a new one. */
     stepSpeed: (direction: -1 | 1) => Promise<void>;
@@ -117,7 +117,16 @@ export function openPlaybackController<Player extends MediaPlayer>(
       );
     }
     const barStartIndex = findNextBarStart(grid, beatIndex);
-    if (barStartIndex !== null) seekToBeat(barStartIndex);
+    const loop = store.get(atoms.loopAtom);
+    if (
+      loop &&
+      beatIndex < loop.endIndex &&
+      (barStartIndex ?? Infinity) >= loop.endIndex
+    ) {
+      seekToBeat(loop.startIndex);
+    } else if (barStartIndex !== null) {
+      seekToBeat(barStartIndex);
+    }
   }
 
   async function stepSpeed(direction: -1 | 1): Promise<void> {

@@ -146,7 +146,8 @@ export class Transport<Player extends MediaPlayer = MediaPlayer> {
         if (this.isOutdated || this.isReleased) continue;
         if (source.uri === this.loadedUri) this.continueInSource();
         else await this.loadSource(source, source.isRepeating ? clip : null);
-        this.listener.onReady?.();
+        // The player may have failed as it started.
+        if (this.loadedUri !== null) this.listener.onReady?.();
       }
     } catch (error) {
       this.handleError(error);

@@ -20,8 +20,8 @@ type DelayCalibration = {
   recordTap: () => void;
 };
 
-/** Plays the calibration click while the caller is mounted. `title` shows on the lock screen. */
-export function useDelayCalibration(title: string): DelayCalibration {
+/** Plays the calibration click while the caller is mounted. */
+export function useDelayCalibration(): DelayCalibration {
   const store = useStore();
   const services = useServices();
   const { songId, speedAtom } = usePlayback();
@@ -32,12 +32,11 @@ export function useDelayCalibration(title: string): DelayCalibration {
   useEffect(() => {
     calibrationRef.current = startCalibration(services, {
       songId,
-      title,
       speed: store.get(speedAtom),
       onError: ({ reason }) => setFailure(reason),
     });
     return calibrationRef.current.stop;
-  }, [services, store, songId, title, speedAtom]);
+  }, [services, store, songId, speedAtom]);
 
   return {
     failure,

@@ -3,8 +3,8 @@ import type { ComponentType } from "react";
 export type MediaSource = {
   /** A file URI, or the video ID for an embedded player. */
   uri: string;
-  /** Shown on the lock screen. */
-  title: string;
+  /** Shown on the lock screen. A source without one stays off it. */
+  title?: string;
   /** Whether the player repeats the source without a gap. Only audio players are asked to. */
   isRepeating: boolean;
 };

@@ -63,11 +63,9 @@ function BarList({
     () => new Map(memos.map(({ beatIndex, text }) => [beatIndex, text])),
     [memos],
   );
-  const loopRows = useMemo(
-    () => loop && getRowSpan(bars, offsets, loop.startIndex, loop.endIndex - 1),
-    [bars, offsets, loop],
-  );
-  const scrollProps = useFollowCursor(listRef, { bars, offsets, loopRows });
+  const loopRows =
+    loop && getRowSpan(bars, offsets, loop.startIndex, loop.endIndex - 1);
+  const scrollProps = useFollowCursor(listRef, { bars, offsets, loop });
   const openMemo = useCallback(
     (beatIndex: number) =>
       store.set(playerSheetAtom, { type: "memo", beatIndex }),

@@ -17,7 +17,6 @@ type CountCellProps = {
   textColor: string;
   outlineColor?: string;
   isCursor?: boolean;
-  isEmphasized?: boolean;
   markColor?: string;
   hasMemo?: boolean;
   hasKeyframe?: boolean;
@@ -53,7 +52,6 @@ export const CountCell = memo(function CountCell({
   textColor,
   outlineColor,
   isCursor,
-  isEmphasized = isCursor,
   markColor,
   hasMemo,
   hasKeyframe,
@@ -77,7 +75,7 @@ export const CountCell = memo(function CountCell({
             count % BEATS_PER_MEASURE === 1
               ? styles.downbeatDigit
               : styles.digit,
-            isEmphasized && styles.emphasizedDigit,
+            isCursor && styles.cursorDigit,
             { color: textColor },
           ]}
         >
@@ -124,7 +122,7 @@ const useStyles = createThemedStyles(({ colors }) =>
     },
     digit: { fontFamily: fonts.semiBold, fontSize: 15 },
     downbeatDigit: { fontFamily: fonts.extraBold, fontSize: 17 },
-    emphasizedDigit: { fontFamily: fonts.displayBlack, fontSize: 20 },
+    cursorDigit: { fontFamily: fonts.displayBlack, fontSize: 20 },
     memoDot: {
       position: "absolute",
       top: 4,

@@ -4,19 +4,20 @@ import type { FlatList, ScrollViewProps } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 import type { Bar } from "@/lib/playback/bars";
+import type { Loop } from "@/lib/playback/loop";
 import { usePlayback } from "@/lib/playback/use-playback";
 
-import { getFollowOffset, getRowSpan, type RowSpan } from "./grid-metrics";
+import { getFollowOffset, getRowSpan } from "./grid-metrics";
 
 /** The grid stays where the user left it for this long after their last touch. */
 const USER_SCROLL_HOLD_MS = 3000;
 
-type GridLayout = { bars: Bar[]; offsets: number[]; loopRows: RowSpan | null };
+type GridLayout = { bars: Bar[]; offsets: number[]; loop: Loop | null };
 
 /** Scrolls the list along with the cursor, without rendering it. Returns props for the list. */
 export function useFollowCursor(
   listRef: RefObject<FlatList<Bar> | null>,
-  { bars, offsets, loopRows }: GridLayout,
+  { bars, offsets, loop }: GridLayout,
 ): ScrollViewProps {
   const store = useStore();
   const { countStateAtom, isPlayingAtom } = usePlayback();
@@ -27,6 +28,8 @@ export function useFollowCursor(
 
   useEffect(() => {
     if (viewportHeight === 0) return;
+    const passRows =
+      loop && getRowSpan(bars, offsets, loop.countInIndex, loop.endIndex - 1);
     let followedIndex: number | undefined;
 
     function followCursor(): void {
@@ -47,7 +50,7 @@ export function useFollowCursor(
       const followOffset = getFollowOffset(
         offsets,
         row,
-        loopRows,
+        passRows,
         viewportHeight,
       );
       const offset = Math.max(0, Math.min(maxOffset, followOffset));
@@ -66,7 +69,7 @@ export function useFollowCursor(
     listRef,
     bars,
     offsets,
-    loopRows,
+    loop,
     viewportHeight,
     isMotionReduced,
   ]);

@@ -19,9 +19,7 @@ export function CalibrationSheet({
 }): ReactNode {
   const { t } = useTranslation();
   const setDelayMs = useSetAtom(headphoneDelayMsAtom);
-  const { tapCount, delayMs, failure, recordTap } = useDelayCalibration(
-    t("practice.delay.title"),
-  );
+  const { tapCount, delayMs, failure, recordTap } = useDelayCalibration();
 
   function saveDelay(): void {
     if (delayMs !== null) setDelayMs(delayMs);

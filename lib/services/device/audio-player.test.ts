@@ -74,11 +74,18 @@ test("plays in silent mode and in the background, with lock-screen controls", as
     shouldPlayInBackground: true,
     interruptionMode: "doNotMix",
   });
-  expect(native.setActiveForLockScreen).toHaveBeenCalledWith(
-    true,
-    { title: "Luna" },
-    { isLiveStream: false },
-  );
+  expect(native.setActiveForLockScreen).toHaveBeenCalledWith(true, {
+    title: "Luna",
+  });
+});
+
+test("registers for the lock screen once, however often it plays", async () => {
+  const { native, player, load } = createPlayer();
+  for (const isRepeating of [false, true]) {
+    await load({ ...SOURCE, isRepeating });
+    player.play();
+  }
+  expect(native.setActiveForLockScreen).toHaveBeenCalledTimes(1);
 });
 
 test("seeks with no tolerance", async () => {

@@ -32,10 +32,18 @@ export function createDeviceAudioPlayer(listener: MediaListener): MediaPlayer {
   const loadWaiter = createLoadWaiter(() => player.isLoaded, listener);
   let source: MediaSource | null = null;
   let rate = 1;
+  let isOnLockScreen = false;
 
   const applyRate = () => player.setPlaybackRate(rate, "high");
   // Without the zero tolerances, iOS seeks to wherever is convenient.
   const seekExactly = (timeMs: number) => player.seekTo(timeMs / 1000, 0, 0);
+
+  /** Only once: each call adds more command handlers on iOS, and rebuilds Android's media session. */
+  function showOnLockScreen(): void {
+    if (isOnLockScreen || source?.title === undefined) return;
+    player.setActiveForLockScreen(true, { title: source.title });
+    isOnLockScreen = true;
+  }
 
   const subscription = player.addListener("playbackStatusUpdate", (status) => {
     if (status.error) return loadWaiter.fail(status.error);
@@ -69,12 +77,7 @@ export function createDeviceAudioPlayer(listener: MediaListener): MediaPlayer {
     },
 
     play() {
-      // A clip's own time would be misleading on the lock screen; isLiveStream hides it.
-      player.setActiveForLockScreen(
-        true,
-        { title: source?.title },
-        { isLiveStream: source?.isRepeating },
-      );
+      showOnLockScreen();
       try {
         player.play();
       } catch (error) {
