@@ -13,7 +13,7 @@ import {
   spacing,
 } from "@/lib/theme/tokens";
 
-export type TileAction = {
+type TileAction = {
   label: string;
   /** A symbol, or a few characters such as "×2". */
   icon: IconSymbol | string;

@@ -129,7 +129,7 @@ function findOffsetMs(source: Recording, target: Recording): number | null {
   return candidates[0]?.offsetMs ?? null;
 }
 
-export type FittedNote = {
+type FittedNote = {
   layout: NoteLayout;
   /** The applied shift, or null if the note's beats do not correspond to the song's. */
   offsetMs: number | null;

@@ -11,7 +11,7 @@ import { toastAtom } from "@/lib/ui/toast";
 import { applyReanalysisAtom, type ReanalysisRequest } from "./reanalysis";
 import { useNoteAction } from "./use-note-action";
 
-export type Reanalysis = {
+type Reanalysis = {
   /** From 0 to 1 while one runs, and otherwise null. */
   progress: number | null;
   start: (request: ReanalysisRequest) => Promise<void>;
