@@ -124,7 +124,7 @@ export function Composer({
   const isOffline = useIsCrewOffline();
   const { feed } = props;
   return (
-    <View style={[styles.bar, { paddingBottom: bottomInset }]}>
+    <View style={[styles.bar, { paddingBottom: bottomInset + spacing.sm }]}>
       <TutorialTarget
         name={feed.threadKey ? "crew.thread.composer" : "crew.board.composer"}
         style={styles.content}
@@ -138,15 +138,13 @@ export function Composer({
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
     bar: {
+      paddingHorizontal: spacing.md,
+      paddingTop: spacing.sm,
       borderTopWidth: 1,
       borderTopColor: colors.border,
       backgroundColor: colors.surface,
     },
-    content: {
-      gap: spacing.sm,
-      paddingHorizontal: spacing.md,
-      paddingVertical: spacing.sm,
-    },
+    content: { gap: spacing.sm },
     row: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm },
     notice: {
       minHeight: sizes.touchTarget,

@@ -6,6 +6,8 @@ import { IconButton } from "@/components/ui/IconButton";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { useSelectedCrew } from "@/lib/crew/crew-queries";
 import type { Crew } from "@/lib/crew/crew-types";
+import { useMembers } from "@/lib/crew/member-queries";
+import { useThreads } from "@/lib/crew/thread-queries";
 import { icons } from "@/lib/theme/icons";
 
 import { BoardSection } from "./BoardSection";
@@ -24,6 +26,9 @@ function CrewHome({ crew }: { crew: Crew }): ReactNode {
   const { t } = useTranslation();
   const [section, setSection] = useState<Section>("boards");
   const [isInviting, setIsInviting] = useState(false);
+  // Loaded before their sections open, so that those are also saved for offline use.
+  const threadList = useThreads(crew.id);
+  const membersQuery = useMembers(crew.id);
   const openInvite = (): void => setIsInviting(true);
   return (
     <CrewFrame
@@ -59,10 +64,14 @@ function CrewHome({ crew }: { crew: Crew }): ReactNode {
       {section === "boards" && (
         <BoardSection crew={crew} onInvite={openInvite} />
       )}
-      {section === "threads" && <ThreadsSection crew={crew} />}
+      {section === "threads" && <ThreadsSection list={threadList} />}
       {section === "calendar" && <CalendarSection crew={crew} />}
       {section === "members" && (
-        <MembersSection crew={crew} onInvite={openInvite} />
+        <MembersSection
+          crew={crew}
+          query={membersQuery}
+          onInvite={openInvite}
+        />
       )}
       {isInviting && (
         <InviteSheet crew={crew} onClose={() => setIsInviting(false)} />

@@ -1,4 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
+import type { UseQueryResult } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -7,7 +8,6 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import type { Crew, Member } from "@/lib/crew/crew-types";
-import { useMembers } from "@/lib/crew/member-queries";
 import { icons } from "@/lib/theme/icons";
 import { spacing } from "@/lib/theme/tokens";
 
@@ -19,7 +19,11 @@ import { MemberRow } from "./MemberRow";
 import { QueryStateCard } from "./QueryStateCard";
 import { SectionActionHeader } from "./SectionActionHeader";
 
-type MembersSectionProps = { crew: Crew; onInvite: () => void };
+type MembersSectionProps = {
+  crew: Crew;
+  query: UseQueryResult<Member[]>;
+  onInvite: () => void;
+};
 
 function InviteCard({ crew, onInvite }: MembersSectionProps): ReactNode {
   const { t } = useTranslation();
@@ -39,9 +43,8 @@ function InviteCard({ crew, onInvite }: MembersSectionProps): ReactNode {
 }
 
 export function MembersSection(props: MembersSectionProps): ReactNode {
-  const { crew } = props;
+  const { crew, query } = props;
   const { t } = useTranslation();
-  const query = useMembers(crew.id);
   const [menuMember, setMenuMember] = useState<Member | null>(null);
   const [isManaging, setIsManaging] = useState(false);
   return (

@@ -1,32 +1,43 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import {
-  FlashList,
-  type FlashListProps,
-  type FlashListRef,
-} from "@shopify/flash-list";
-import { useState, type ReactElement, type ReactNode, type Ref } from "react";
+  useCallback,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { Banner } from "@/components/ui/Banner";
 import type { PagedList } from "@/lib/crew/paged-list";
+import { useNow } from "@/lib/crew/use-now";
 import { useTheme } from "@/lib/theme/theme";
 import { spacing } from "@/lib/theme/tokens";
 
 import { listStyles } from "./list-styles";
 import { QueryStateCard } from "./QueryStateCard";
 
-/** Within this distance of the top, a new item pushes the others down and is seen at once. */
-const TOP_OFFSET_THRESHOLD = 80;
+type HeaderRow = { headerElement: ReactElement };
+export type Row<Item> = Item | HeaderRow;
 
-type PagedListViewProps<Item> = Pick<
-  FlashListProps<Item>,
-  "renderItem" | "keyExtractor" | "getItemType" | "extraData"
-> & {
+type PagedListViewProps<Item> = {
   list: PagedList<Item>;
-  header?: ReactElement;
-  emptyState: ReactElement;
-  ref?: Ref<FlashListRef<Item>>;
+  /** Must be stable, or every visible row renders again with the list. */
+  renderItem: (item: Item) => ReactElement;
+  getKey: (item: Item) => string;
+  /** Rows of one type are recycled for each other. */
+  getType?: (item: Item) => string;
+  header?: ReactNode;
+  emptyState: ReactNode;
+  ref?: Ref<FlashListRef<Row<Item>>>;
 };
+
+const HEADER_KEY = "header";
+
+function isHeader(row: object): row is HeaderRow {
+  return "headerElement" in row;
+}
 
 function ListFooter<Item>({
   query,
@@ -56,13 +67,15 @@ function ListFooter<Item>({
 }
 
 /** A newest-first list that loads older pages as it scrolls. */
-export function PagedListView<Item>({
+export function PagedListView<Item extends object>({
   list: { query, items },
+  renderItem,
+  getKey,
+  getType,
   header,
   emptyState,
-  ...props
+  ref,
 }: PagedListViewProps<Item>): ReactNode {
-  const [isAtTop, setIsAtTop] = useState(true);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshList(): Promise<void> {
@@ -71,37 +84,51 @@ export function PagedListView<Item>({
     setIsRefreshing(false);
   }
 
-  /** Waits for a running refetch, because FlashList reports each end only once. */
+  /** After a failure only the footer's button retries, since each render can report the end again. */
   async function loadNextPage(): Promise<void> {
-    if (!query.hasNextPage || query.isFetchingNextPage) return;
+    if (!query.hasNextPage || query.isFetchingNextPage || query.isError) return;
     if (query.isFetching) await query.refetch({ cancelRefetch: false });
     await query.fetchNextPage({ cancelRefetch: false });
   }
 
+  const renderRow = useCallback(
+    ({ item: row }: { item: Row<Item> }) =>
+      isHeader(row) ? row.headerElement : renderItem(row),
+    [renderItem],
+  );
+
+  // FlashList keeps the first visible row in place. With the header as a row, a new item
+  // comes into view at the top of the list, and moves nothing for a user who has scrolled.
+  const headerElement = (
+    <View style={styles.header}>
+      {header}
+      {items.length === 0 &&
+        (query.data ? emptyState : <QueryStateCard query={query} />)}
+    </View>
+  );
+
   return (
-    <FlashList
-      {...props}
-      data={items}
-      ListHeaderComponent={header}
-      ListEmptyComponent={
-        query.data ? emptyState : <QueryStateCard query={query} />
-      }
+    <FlashList<Row<Item>>
+      ref={ref}
+      data={[{ headerElement }, ...items]}
+      renderItem={renderRow}
+      keyExtractor={(row) => (isHeader(row) ? HEADER_KEY : getKey(row))}
+      getItemType={(row) => (isHeader(row) ? HEADER_KEY : getType?.(row))}
+      extraData={useNow()}
       ListFooterComponent={<ListFooter query={query} />}
       onEndReached={loadNextPage}
       onEndReachedThreshold={2}
       refreshing={isRefreshing}
       onRefresh={refreshList}
-      onScroll={({ nativeEvent }) =>
-        setIsAtTop(nativeEvent.contentOffset.y < TOP_OFFSET_THRESHOLD)
-      }
-      maintainVisibleContentPosition={{ disabled: isAtTop }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={listStyles.content}
+      contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  content: { ...listStyles.content, paddingTop: 0 },
+  header: { paddingTop: spacing.xs },
   spinner: { padding: spacing.lg },
 });

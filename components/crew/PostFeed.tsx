@@ -9,10 +9,9 @@ import {
 
 import type { Crew, Post } from "@/lib/crew/crew-types";
 import { usePosts } from "@/lib/crew/post-queries";
-import { useNow } from "@/lib/crew/use-now";
 
 import { Composer } from "./Composer";
-import { PagedListView } from "./PagedListView";
+import { PagedListView, type Row } from "./PagedListView";
 import { PostCard } from "./PostCard";
 import { PostMenuSheet } from "./PostMenuSheet";
 
@@ -36,11 +35,11 @@ export function PostFeed({
   bottomInset,
 }: PostFeedProps): ReactNode {
   const feed = { crewId: crew.id, threadKey: thread?.key ?? null };
-  const listRef = useRef<FlashListRef<Post>>(null);
+  const listRef = useRef<FlashListRef<Row<Post>>>(null);
   const [menuPost, setMenuPost] = useState<Post | null>(null);
   const renderPost = useCallback(
-    ({ item }: { item: Post }) => (
-      <PostCard crewId={crew.id} post={item} onOpenMenu={setMenuPost} />
+    (post: Post) => (
+      <PostCard crewId={crew.id} post={post} onOpenMenu={setMenuPost} />
     ),
     [crew.id],
   );
@@ -50,9 +49,8 @@ export function PostFeed({
         ref={listRef}
         list={usePosts(feed)}
         renderItem={renderPost}
-        keyExtractor={getPostKey}
-        getItemType={getPostType}
-        extraData={useNow()}
+        getKey={getPostKey}
+        getType={getPostType}
         header={header}
         emptyState={emptyState}
       />
@@ -60,7 +58,9 @@ export function PostFeed({
         feed={feed}
         threadTitle={thread?.title ?? null}
         bottomInset={bottomInset}
-        onSent={() => listRef.current?.scrollToOffset({ offset: 0 })}
+        onSent={() =>
+          listRef.current?.scrollToOffset({ offset: 0, animated: true })
+        }
       />
       {menuPost && (
         <PostMenuSheet

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { TutorialTarget } from "@/components/tutorial/TutorialTarget";
@@ -13,6 +14,7 @@ import { songsByFingerprintAtom } from "@/lib/crew/crew-songs";
 import type { Crew } from "@/lib/crew/crew-types";
 import { useCachedThreadTitle } from "@/lib/crew/thread-queries";
 import { icons } from "@/lib/theme/icons";
+import { spacing } from "@/lib/theme/tokens";
 
 import { CrewFrame } from "./CrewFrame";
 import { CrewStartScreen } from "./CrewStartScreen";
@@ -27,7 +29,7 @@ function SongCard({ fingerprint, title, songId }: SongCardProps): ReactNode {
   const { t } = useTranslation();
   return (
     <TutorialTarget name="crew.thread.song" style={listStyles.item}>
-      <Card>
+      <Card style={styles.songCard}>
         <ListRow
           title={title}
           subtitle={t(
@@ -90,3 +92,7 @@ export function ThreadScreen(): ReactNode {
   if (!crew) return <CrewStartScreen />;
   return <CrewThread key={crew.id} crew={crew} threadKey={threadKey} />;
 }
+
+const styles = StyleSheet.create({
+  songCard: { paddingVertical: spacing.xs },
+});

@@ -5,10 +5,9 @@ import { useTranslation } from "react-i18next";
 import { useDescribeSong } from "@/components/library/SongFacts";
 import { Button } from "@/components/ui/Button";
 import { StateCard } from "@/components/ui/StateCard";
-import type { Crew, Thread } from "@/lib/crew/crew-types";
+import type { Thread } from "@/lib/crew/crew-types";
+import type { PagedList } from "@/lib/crew/paged-list";
 import { openThread } from "@/lib/crew/thread-navigation";
-import { useThreads } from "@/lib/crew/thread-queries";
-import { useNow } from "@/lib/crew/use-now";
 import { allSongsAtom } from "@/lib/library/song-store";
 import { icons } from "@/lib/theme/icons";
 
@@ -17,9 +16,7 @@ import { SectionActionHeader } from "./SectionActionHeader";
 import { SongPickerSheet } from "./SongPickerSheet";
 import { ThreadRow } from "./ThreadRow";
 
-const renderThread = ({ item }: { item: Thread }) => (
-  <ThreadRow thread={item} />
-);
+const renderThread = (thread: Thread) => <ThreadRow thread={thread} />;
 const getThreadKey = (thread: Thread): string => thread.threadKey;
 
 function NewThreadSheet({ onClose }: { onClose: () => void }): ReactNode {
@@ -49,9 +46,12 @@ function NewThreadSheet({ onClose }: { onClose: () => void }): ReactNode {
   );
 }
 
-export function ThreadsSection({ crew }: { crew: Crew }): ReactNode {
+export function ThreadsSection({
+  list,
+}: {
+  list: PagedList<Thread>;
+}): ReactNode {
   const { t } = useTranslation();
-  const list = useThreads(crew.id);
   const [isPicking, setIsPicking] = useState(false);
   const newThreadAction = {
     label: t("crew.threads.new"),
@@ -63,15 +63,14 @@ export function ThreadsSection({ crew }: { crew: Crew }): ReactNode {
       <PagedListView
         list={list}
         renderItem={renderThread}
-        keyExtractor={getThreadKey}
-        extraData={useNow()}
+        getKey={getThreadKey}
         header={
-          list.items.length > 0 ? (
+          list.items.length > 0 && (
             <SectionActionHeader
               title={t("crew.threads.section")}
               action={newThreadAction}
             />
-          ) : undefined
+          )
         }
         emptyState={
           <StateCard

@@ -1,22 +1,23 @@
 import {
-  queryOptions,
   useMutation,
   useQuery,
   useQueryClient,
   type QueryClient,
   type UseMutationResult,
-  type UseQueryOptions,
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { useAtomValue, useSetAtom } from "jotai";
 import { z } from "zod";
 
 import { accountAtom } from "@/lib/account/account";
+import { useSessionScope, type SessionScope } from "@/lib/account/session";
 import { hasErrorCode } from "@/lib/api/api-error";
 import { getData, type ApiClient } from "@/lib/api/client";
 import { useIsOnline } from "@/lib/api/connectivity";
 import { useApi } from "@/lib/api/use-api";
+import { i18n } from "@/lib/i18n/i18n";
 import { createRecordAtom } from "@/lib/storage/record-atom";
+import { toastAtom } from "@/lib/ui/toast";
 
 import type { Crew } from "./crew-types";
 
@@ -34,30 +35,39 @@ export const selectedCrewIdAtom = createRecordAtom(
   null,
 );
 
-/** A former member keeps no saved copy of a crew's content. */
-function removeFormerCrews(queryClient: QueryClient, crews: Crew[]): void {
+/** A former member keeps no saved copy of a crew's content, and learns why the crew is gone. */
+function removeFormerCrews(
+  { queryClient, store }: SessionScope,
+  crews: Crew[],
+): void {
+  const isFormerCrew = (crewId: unknown): boolean =>
+    !crews.some(({ id }) => id === crewId);
   queryClient.removeQueries({
     queryKey: ["crew"],
-    predicate: ({ queryKey }) => !crews.some(({ id }) => id === queryKey[1]),
+    predicate: ({ queryKey }) => isFormerCrew(queryKey[1]),
   });
+  const name = queryClient
+    .getQueryData<Crew[]>(CREWS_KEY)
+    ?.find(({ id }) => isFormerCrew(id))?.name;
+  if (name)
+    store.set(toastAtom, { message: i18n.t("crew.accessEnded", { name }) });
 }
 
-function getCrewsOptions(
-  api: ApiClient,
-): UseQueryOptions<Crew[], Error, Crew[], string[]> {
-  return queryOptions({
+function useCrewsQuery(isEnabled: boolean): UseQueryResult<Crew[]> {
+  const scope = useSessionScope();
+  return useQuery({
     queryKey: CREWS_KEY,
-    async queryFn({ client, signal }) {
-      const crews = await getData(api.GET("/crews"));
-      if (!signal.aborted) removeFormerCrews(client, crews);
+    async queryFn({ signal }) {
+      const crews = await getData(scope.api.GET("/crews"));
+      if (!signal.aborted) removeFormerCrews(scope, crews);
       return crews;
     },
+    enabled: isEnabled,
   });
 }
 
 export function useCrews(): UseQueryResult<Crew[]> {
-  const isSignedIn = useAtomValue(accountAtom) !== null;
-  return useQuery({ ...getCrewsOptions(useApi()), enabled: isSignedIn });
+  return useCrewsQuery(useAtomValue(accountAtom) !== null);
 }
 
 /** The crew that the user last opened, or else their first one. */
@@ -70,7 +80,7 @@ export function useSelectedCrew(): Crew | undefined {
 /** True without a network, and also when the server did not answer the last request for crews. */
 export function useIsCrewOffline(): boolean {
   const isOnline = useIsOnline();
-  const { error } = useQuery({ ...getCrewsOptions(useApi()), enabled: false });
+  const { error } = useCrewsQuery(false);
   return (
     !isOnline ||
     hasErrorCode(error, "network_unreachable", "timeout", "service_unavailable")

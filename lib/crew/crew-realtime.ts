@@ -3,6 +3,7 @@ import { useIsFocused } from "expo-router";
 import { useEffect, useSyncExternalStore } from "react";
 
 import { getSessionToken, useSessionScope } from "@/lib/account/session";
+import { hasErrorCode } from "@/lib/api/api-error";
 import { useIsOnline } from "@/lib/api/connectivity";
 import {
   connectRealtime,
@@ -11,7 +12,7 @@ import {
 } from "@/lib/api/realtime";
 import { useServices } from "@/lib/services/services";
 
-import { CREWS_KEY, refreshCrew } from "./crew-queries";
+import { CREWS_KEY, refreshCrew, useCrews } from "./crew-queries";
 import { refreshEvents } from "./event-queries";
 import { addCachedPost, removeCachedPosts } from "./post-cache";
 
@@ -47,7 +48,9 @@ export function useCrewRealtime(crewId: string): void {
   const isAppActive = useSyncExternalStore(focusManager.subscribe, () =>
     focusManager.isFocused(),
   );
-  const isEnabled = useIsOnline() && isScreenFocused && isAppActive;
+  const isSuspended = hasErrorCode(useCrews().error, "account_suspended");
+  const isEnabled =
+    useIsOnline() && isScreenFocused && isAppActive && !isSuspended;
 
   useEffect(() => {
     const { queryClient } = scope;
