@@ -26,7 +26,7 @@ const subscriptionSchema = z.object({
 });
 type Subscription = z.infer<typeof subscriptionSchema>;
 
-export type FakeOutcome = "succeed" | "pending" | "cancel" | "fail";
+type FakeOutcome = "succeed" | "pending" | "cancel" | "fail";
 
 export const fakeSubscriptionAtom = createRecordAtom(
   "fake-subscription",

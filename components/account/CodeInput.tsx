@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from "react";
+import { useAtomValue } from "jotai";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
 
@@ -6,6 +7,7 @@ import { Text } from "@/components/ui/Text";
 import { CODE_LENGTH, getEditedCode } from "@/lib/account/sign-in-input";
 import { createThemedStyles, useTheme } from "@/lib/theme/theme";
 import { radius, spacing } from "@/lib/theme/tokens";
+import { activeTutorialAtom } from "@/lib/tutorial/tutorial";
 
 const DIGIT_INDICES = Array.from({ length: CODE_LENGTH }, (_, index) => index);
 
@@ -18,6 +20,15 @@ export function CodeInput({ code, onChange }: CodeInputProps): ReactNode {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = Math.min(code.length, CODE_LENGTH - 1);
+  const inputRef = useRef<TextInput>(null);
+  const isTutorialOpen = useAtomValue(activeTutorialAtom) !== null;
+
+  // The keyboard would cover the tutorial, which opens with this screen on a first visit.
+  useEffect(() => {
+    if (isTutorialOpen) inputRef.current?.blur();
+    else inputRef.current?.focus();
+  }, [isTutorialOpen]);
+
   return (
     <View>
       <View aria-hidden style={styles.boxes}>
@@ -37,6 +48,7 @@ export function CodeInput({ code, onChange }: CodeInputProps): ReactNode {
         ))}
       </View>
       <TextInput
+        ref={inputRef}
         aria-label={t("account.code.label")}
         value={code}
         onChangeText={(text) => onChange(getEditedCode(code, text))}

@@ -89,7 +89,7 @@ export function discardSession(scope: SessionScope): void {
   endSession(scope);
 }
 
-export function expireSession(scope: SessionScope): void {
+function expireSession(scope: SessionScope): void {
   if (!scope.store.get(accountAtom)) return;
   discardSession(scope);
   scope.store.set(toastAtom, {

@@ -1,8 +1,7 @@
 import type { Schemas } from "./api-types";
 
 /** The server's codes, and those of a request that got no usable answer. */
-export type ApiErrorCode =
-  Schemas["ErrorCode"] | "network_unreachable" | "timeout";
+type ApiErrorCode = Schemas["ErrorCode"] | "network_unreachable" | "timeout";
 
 export class ApiError extends Error {
   readonly code: ApiErrorCode;

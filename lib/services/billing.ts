@@ -14,7 +14,7 @@ export type PurchaseProof = Schemas["PurchaseSubmission"]["proof"];
 export type StoreEntitlement = Entitlement & { proof: PurchaseProof };
 
 /** "pending" awaits a parent's approval or a cash payment, and may complete days later. */
-export type PurchaseOutcome = "purchased" | "pending" | "cancelled";
+type PurchaseOutcome = "purchased" | "pending" | "cancelled";
 
 /** The app store of this device. Each promise rejects if the store is unavailable or refuses. */
 export interface Billing {
