@@ -42,6 +42,9 @@ function splitThreeOctaves(
   const frameCount = input.length / frameSize;
   const highEnergies = [0, 1, 2].map(() => new Float32Array(frameCount));
   const lowSignal = new Float32Array(input.length / PITCH_DECIMATION);
+  // Shifted views spare an addition per sample.
+  const [input1, input2, input3, input4, input5, input6, input7] =
+    [1, 2, 3, 4, 5, 6, 7].map((shift) => input.subarray(shift));
   // The unary plus tells the compiler that a value is a number, which removes type checks.
   const evenGain = +EVEN_COEFFICIENT, oddGain = +ODD_COEFFICIENT;
   let a6 = +state[0], a7 = +state[1], evenA = +state[2],  oddA = +state[3];
@@ -53,13 +56,13 @@ function splitThreeOctaves(
     evenA += DENORMAL_OFFSET; oddA += DENORMAL_OFFSET;
     const end = index + +frameSize;
     do {
-      const a0 = input[index], a1 = input[index + 1];
+      const a0 = input[index], a1 = input1[index];
       evenA = evenGain * (a0 - evenA) + a6;
       oddA  = oddGain  * (a1 - oddA)  + a7;
       high = evenA - oddA; energyA += high * high;
       const b0 = evenA + oddA;
 
-      const a2 = input[index + 2], a3 = input[index + 3];
+      const a2 = input2[index], a3 = input3[index];
       evenA = evenGain * (a2 - evenA) + a0;
       oddA  = oddGain  * (a3 - oddA)  + a1;
       high = evenA - oddA; energyA += high * high;
@@ -70,13 +73,13 @@ function splitThreeOctaves(
       high = evenB - oddB; energyB += high * high;
       const nextC0 = evenB + oddB;
 
-      const a4 = input[index + 4], a5 = input[index + 5];
+      const a4 = input4[index], a5 = input5[index];
       evenA = evenGain * (a4 - evenA) + a2;
       oddA  = oddGain  * (a5 - oddA)  + a3;
       high = evenA - oddA; energyA += high * high;
       b2 = evenA + oddA;
 
-      a6 = input[index + 6]; a7 = input[index + 7];
+      a6 = input6[index]; a7 = input7[index];
       evenA = evenGain * (a6 - evenA) + a4;
       oddA  = oddGain  * (a7 - oddA)  + a5;
       high = evenA - oddA; energyA += high * high;

@@ -22,6 +22,9 @@ const MIN_WEIGHT_SHARE = 0.45;
 
 /** Under this margin a style's pattern is not in the song at all. */
 const MIN_FITTING_MARGIN = 0.05;
+/** A pattern that fits this well, at a tempo clearer than the other style's, ends the search. */
+const DECISIVE_MARGIN = 0.25;
+const DECISIVE_WEIGHT_RATIO = 1.1;
 const SAME_TEMPO_TOLERANCE = 0.02;
 
 /** The song as heard in one style. */
@@ -41,6 +44,14 @@ interface SearchOptions {
 
 function weighTempo({ clarity, isInUsualRange }: Tempo): number {
   return Math.max(0, clarity) * (isInUsualRange ? 1 : UNUSUAL_TEMPO_WEIGHT);
+}
+
+function isClearestTempo(tempo: Tempo, options: { tempo: Tempo }[]): boolean {
+  return options.every(
+    (option) =>
+      option.tempo === tempo ||
+      weighTempo(tempo) > DECISIVE_WEIGHT_RATIO * weighTempo(option.tempo),
+  );
 }
 
 function scoreCandidate({ tempo, decoding }: StyleCandidate): number {
@@ -111,6 +122,8 @@ export async function findBestCandidate(
       scheduler,
     );
     candidates.push({ style, tempo, eighths, decoding });
+    if (decoding.margin >= DECISIVE_MARGIN && isClearestTempo(tempo, tempos))
+      break;
   }
   if (candidates.length === 0) {
     throw new AnalysisError(
