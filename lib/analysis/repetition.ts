@@ -1,6 +1,6 @@
 import { PITCH_CLASS_COUNT } from "./chroma";
 import type { Scheduler } from "./scheduler";
-import { computeMean } from "./statistics";
+import { computeMean, findMaximumIndex } from "./statistics";
 import { EIGHTHS_PER_HALF_MEASURE } from "./style-templates";
 
 /** A measure is described by the chroma of its two halves. */
@@ -50,31 +50,36 @@ function describeMeasure(
 function addEdgesAtLag(
   edges: Float32Array,
   descriptors: Float32Array[],
+  strongestIndices: number[],
   lag: number,
 ): void {
   const size = DESCRIPTOR_SIZE;
-  const halfSize = PITCH_CLASS_COUNT;
+  const span = EDGE_SPAN;
   const pairCount = descriptors.length - lag;
   const totals = new Float32Array(pairCount + 1);
   for (let measure = 0, total = 0; measure < pairCount; measure++) {
     const first = descriptors[measure];
     const second = descriptors[measure + lag];
-    let cosine = 0;
-    for (let index = 0; index < halfSize; index++)
-      cosine += first[index] * second[index];
-    // Measures whose first halves disagree cannot be alike, which saves half of those sums.
-    if (cosine > 0) {
-      for (let index = halfSize; index < size; index++)
+    // Two measures are not alike if each lacks the other's main note. This skips half the pairs.
+    if (
+      second[strongestIndices[measure]] > 0 ||
+      first[strongestIndices[measure + lag]] > 0
+    ) {
+      let cosine = 0;
+      for (let index = 0; index < size; index++)
         cosine += first[index] * second[index];
+      if (cosine > 0) total += cosine * cosine * cosine * cosine;
     }
-    if (cosine > 0) total += cosine * cosine * cosine * cosine;
     totals[measure + 1] = total;
   }
-  for (let measure = EDGE_SPAN; measure + EDGE_SPAN <= pairCount; measure++) {
+  for (
+    let measure = span, last = pairCount - span;
+    measure <= last;
+    measure++
+  ) {
     const edge =
-      totals[measure + EDGE_SPAN] -
-      2 * totals[measure] +
-      totals[measure - EDGE_SPAN];
+      totals[measure + span] - 2 * totals[measure] + totals[measure - span];
+    if (edge === 0) continue;
     const strength = edge * edge * edge * edge;
     edges[measure] += strength;
     edges[measure + lag] += strength;
@@ -96,10 +101,11 @@ export async function computeRepetitionEdges(
       describeMeasure(descriptors[measure], chroma, measureStarts[measure]);
     }
   });
+  const strongestIndices = descriptors.map(findMaximumIndex);
   const strengths = new Float32Array(count);
   const maxLag = Math.min(MAX_LAG, count - 2 * EDGE_SPAN);
   for (let lag = MIN_LAG; lag <= maxLag; lag++) {
-    addEdgesAtLag(strengths, descriptors, lag);
+    addEdgesAtLag(strengths, descriptors, strongestIndices, lag);
     await scheduler.yieldIfDue();
   }
   // Near the ends no edge can be measured, which is no evidence against one.
