@@ -1,5 +1,7 @@
 import type { ComponentType } from "react";
 
+import { FormationBody } from "@/components/formation/FormationBody";
+import { FormationHeader } from "@/components/formation/FormationHeader";
 import type { PlayerMode } from "@/lib/playback/player-ui";
 
 import { FullscreenBody } from "./fullscreen/FullscreenBody";
@@ -14,6 +16,8 @@ export function getModeView(mode: PlayerMode): ModeView {
   switch (mode) {
     case "fullscreen":
       return { Header: FullscreenVideoHeader, Body: FullscreenBody };
+    case "formation":
+      return { Header: FormationHeader, Body: FormationBody };
     default:
       return { Header: PlayerHeader, Body: PlayerBody };
   }
