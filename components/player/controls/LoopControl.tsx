@@ -36,7 +36,10 @@ export function LoopControl({ grid }: { grid: Grid }): ReactNode {
   function setEnd(): void {
     const endIndex = getNearestBoundaryIndex(grid, playback.getSongTimeMs());
     if (!playback.setLoopEnd(endIndex)) {
-      store.set(toastAtom, { message: t("player.loop.tooShort") });
+      store.set(toastAtom, {
+        message: t("player.loop.tooShort"),
+        isError: true,
+      });
     }
   }
 

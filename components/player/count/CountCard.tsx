@@ -22,6 +22,8 @@ import { useCountHeading } from "./use-count-heading";
 /** Below these heights, the heading shares one line, and then the memos do. */
 const MIN_STACKED_HEADING_HEIGHT = 160;
 const MIN_TWO_MEMO_HEIGHT = 120;
+/** A longer phrase name is set smaller, so that more of it fits. */
+const MAX_LARGE_TITLE_LENGTH = 9;
 
 export function CountCard({ height }: { height: number }): ReactNode {
   const { t } = useTranslation();
@@ -95,7 +97,7 @@ function Heading({ state, color, isDense }: HeadingProps): ReactNode {
         </Text>
       </View>
       <Text
-        variant="display"
+        variant={title.length > MAX_LARGE_TITLE_LENGTH ? "title" : "display"}
         isCompact
         style={[styles.besideButton, { color }]}
       >

@@ -77,6 +77,6 @@ export const GridCell = memo(function GridCell({
 });
 
 const styles = StyleSheet.create({
-  startFlag: { position: "absolute", top: -6, left: -5 },
+  startFlag: { position: "absolute", top: -3, left: -7 },
   endFlag: { position: "absolute", top: -6, right: -9 },
 });

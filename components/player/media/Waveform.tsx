@@ -60,6 +60,7 @@ export function Waveform({ height }: { height: number }): ReactNode {
 
   const scrub = Gesture.Pan()
     .minDistance(0)
+    .hitSlop({ horizontal: spacing.lg })
     .onBegin(({ x }) => scrubbedMs.set(getTimeAt(x)))
     .onUpdate(({ x }) => scrubbedMs.set(getTimeAt(x)))
     .onFinalize(({ x }) => scheduleOnRN(finishScrub, getTimeAt(x)));
