@@ -1,7 +1,12 @@
 import { readFileSync } from "node:fs";
 
 import { callApi } from "./support/account";
-import { createCrew, openCrewTab, openSection } from "./support/crew";
+import {
+  createCrew,
+  OFFLINE_BANNER,
+  openCrewTab,
+  openSection,
+} from "./support/crew";
 import { exportNote, getRow, getSheet } from "./support/notes";
 import { getButton } from "./support/player";
 import { expect, test } from "./support/test";
@@ -59,4 +64,19 @@ test("another member's event arrives on the board, in the viewer's time zone", a
   await getRow(page, "Online class").click();
   await expect(getButton(page, "Share as a calendar file")).toBeVisible();
   await expect(getRow(page, "Edit event")).toBeHidden();
+});
+
+test("adding an event with no network is refused with the reason", async ({
+  page,
+  context,
+}) => {
+  const { users } = await createCrew(1);
+  await openCrewTab(page, users[0]);
+  await openSection(page, "Calendar");
+  await expect(page.getByText("Nothing planned")).toBeVisible();
+  await context.setOffline(true);
+  await expect(page.getByText(OFFLINE_BANNER)).toBeVisible();
+  await getButton(page, "Add event").click();
+  await expect(page.getByText("Changes need a connection.")).toBeVisible();
+  await expect(page.getByRole("dialog")).toBeHidden();
 });

@@ -13,6 +13,8 @@ import { toastAtom } from "@/lib/ui/toast";
 
 import { NotePreview } from "./NotePreview";
 
+const NO_BREAK_SPACE = "\u00A0";
+
 type AttachmentCardProps = { crewId: string; attachment: Attachment };
 
 export function AttachmentCard({
@@ -25,6 +27,7 @@ export function AttachmentCard({
   const showToast = useSetAtom(toastAtom);
   const openNote = useOpenNote();
   const download = useDownloadNote(crewId);
+  const tempo = formatBpm(attachment.bpm).replace(" ", NO_BREAK_SPACE);
 
   function importNote(): void {
     download.mutate(attachment.id, {
@@ -38,7 +41,7 @@ export function AttachmentCard({
     <NotePreview
       fingerprint={attachment.fingerprint}
       name={attachment.slotName}
-      detail={`${attachment.songTitle} · ${formatBpm(attachment.bpm)}`}
+      detail={`${attachment.songTitle} · ${tempo}`}
       phraseBeatCounts={attachment.phraseBeatCounts}
       action={
         <Button

@@ -1,4 +1,5 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useSetAtom } from "jotai";
 import {
   useCallback,
   useState,
@@ -10,10 +11,12 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { Banner } from "@/components/ui/Banner";
+import { useErrorMessage } from "@/lib/api/use-error-message";
 import type { PagedList } from "@/lib/crew/paged-list";
 import { useNow } from "@/lib/crew/use-now";
 import { useTheme } from "@/lib/theme/theme";
 import { spacing } from "@/lib/theme/tokens";
+import { toastAtom } from "@/lib/ui/toast";
 
 import { listStyles } from "./list-styles";
 import { QueryStateCard } from "./QueryStateCard";
@@ -76,12 +79,15 @@ export function PagedListView<Item extends object>({
   emptyState,
   ref,
 }: PagedListViewProps<Item>): ReactNode {
+  const getErrorMessage = useErrorMessage();
+  const showToast = useSetAtom(toastAtom);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshList(): Promise<void> {
     setIsRefreshing(true);
-    await query.refetch();
+    const { error } = await query.refetch();
     setIsRefreshing(false);
+    if (error) showToast({ message: getErrorMessage(error), isError: true });
   }
 
   /** After a failure only the footer's button retries, since each render can report the end again. */

@@ -1,7 +1,7 @@
 import type { DehydratedState, InfiniteData } from "@tanstack/react-query";
 
 export const MAX_PERSISTED_QUERY_COUNT = 60;
-export const MAX_RETAINED_PAGE_COUNT = 2;
+const MAX_RETAINED_PAGE_COUNT = 2;
 
 type PersistedQuery = DehydratedState["queries"][number];
 

@@ -31,8 +31,8 @@ const draftSchema = z.object({
 });
 
 export type SlotReference = z.infer<typeof slotReferenceSchema>;
-export type Draft = z.infer<typeof draftSchema>;
-export type SubmittedDraft = Draft & { attempt: NonNullable<Draft["attempt"]> };
+type Draft = z.infer<typeof draftSchema>;
+type SubmittedDraft = Draft & { attempt: NonNullable<Draft["attempt"]> };
 
 const EMPTY_DRAFT: Draft = { text: "", slot: null, attempt: null };
 

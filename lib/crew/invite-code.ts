@@ -4,7 +4,7 @@ const SEPARATORS = /[^\p{L}\p{N}]/gu;
 /** Codes omit the look-alikes 0, O, 1, I and L. */
 const CODE_PATTERN = /^[2-9A-HJKMNP-Z]+$/;
 
-export type InviteCodeProblem = "length" | "characters";
+type InviteCodeProblem = "length" | "characters";
 
 /** Takes a code as typed, or any text that holds an invite link. */
 export function normalizeInviteCode(text: string): string {

@@ -36,7 +36,7 @@ export function usePosts({ crewId, threadKey }: Feed): PagedList<Post> {
 }
 
 /** Posts the feed's draft, which stays saved until the server has confirmed the post. */
-export async function sendDraft(
+async function sendDraft(
   { api, store, queryClient }: SessionScope,
   feed: Feed,
   threadTitle: string | null,

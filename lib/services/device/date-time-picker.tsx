@@ -5,7 +5,6 @@ import { getCalendars } from "expo-localization";
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
 
-import { useFormatters } from "@/lib/i18n/formatters";
 import type { DateTimePickerProps } from "@/lib/services/date-time-picker";
 import { useTheme } from "@/lib/theme/theme";
 
@@ -17,7 +16,6 @@ export function DeviceDateTimePicker({
   renderButton,
 }: DateTimePickerProps): ReactNode {
   const { colors, isDark } = useTheme();
-  const { locale } = useFormatters();
   const onValueChange = (_event: unknown, date: Date): void => onChange(date);
 
   if (Platform.OS === "android") {
@@ -32,7 +30,6 @@ export function DeviceDateTimePicker({
       display="compact"
       mode={mode}
       value={value}
-      locale={locale}
       accentColor={colors.primary}
       themeVariant={isDark ? "dark" : "light"}
       onValueChange={onValueChange}
