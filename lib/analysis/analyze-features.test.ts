@@ -115,6 +115,16 @@ describe("the count", () => {
     });
   });
 
+  test.each([104, 156])(
+    "recognises a bachata at %d BPM, which a salsa's pulse also fits",
+    async (bpm) => {
+      const { style, grid } = await analyzeSamples(
+        synthesizeSong({ style: "bachata", bpm }).samples,
+      );
+      expect([style, Math.round(grid.bpm)]).toEqual(["bachata", bpm]);
+    },
+  );
+
   test("uses the style that it is given", async () => {
     const { style } = await analyzeSamples(SALSA.samples, { style: "bachata" });
     expect(style).toBe("bachata");

@@ -29,6 +29,8 @@ export type CueName =
 
 export interface EighthFeatures {
   frames: number[];
+  /** The onset envelope at each eighth. */
+  onsetStrengths: Float32Array;
   /** Log energy, by band and then by eighth. */
   levels: Float32Array[];
   chroma: Chroma;
@@ -124,11 +126,7 @@ function measureChange(
 }
 
 /** Returns 1 where the eighths fall on onsets, down to MIN_PULSE_CERTAINTY in a pause. */
-function computePulseCertainties(
-  envelope: Float32Array,
-  frames: number[],
-): Float32Array {
-  const strengths = Float32Array.from(frames, (frame) => envelope[frame]);
+function computePulseCertainties(strengths: Float32Array): Float32Array {
   const firmStrength = FIRM_PULSE_RATIO * Math.abs(computeMean(strengths)) || 1;
   const deviations = subtractLocalMean(strengths, PULSE_RADIUS);
   return strengths.map((strength, eighth) =>
@@ -171,11 +169,13 @@ export async function computeEighthFeatures(
       CUE_Z_SCORE_LIMIT,
     ),
   ]);
+  const onsetStrengths = Float32Array.from(frames, (frame) => envelope[frame]);
   return {
     frames,
+    onsetStrengths,
     levels,
     chroma,
     cues: Object.fromEntries(cues),
-    pulseCertainties: computePulseCertainties(envelope, frames),
+    pulseCertainties: computePulseCertainties(onsetStrengths),
   };
 }

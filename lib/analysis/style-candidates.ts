@@ -3,11 +3,16 @@ import type { DanceStyle } from "@/lib/grid/grid";
 import { AnalysisError } from "./analysis-error";
 import type { AudioFeatures } from "./audio-features";
 import { createChromaReader } from "./chroma";
-import { computeEighthFeatures, type EighthFeatures } from "./eighth-features";
+import { computeEighthFeatures } from "./eighth-features";
 import { trackEighths } from "./eighth-tracker";
-import { decodeMeasures, type MeasureDecoding } from "./measure-positions";
+import { decodeMeasures } from "./measure-positions";
 import { detectOnsets } from "./onsets";
 import type { Scheduler } from "./scheduler";
+import {
+  chooseCandidate,
+  weighTempo,
+  type StyleCandidate,
+} from "./style-choice";
 import { EIGHTHS_PER_MEASURE, STYLE_TEMPLATES } from "./style-templates";
 import { computeAutocorrelation, estimateTempo, type Tempo } from "./tempo";
 
@@ -15,25 +20,11 @@ import { computeAutocorrelation, estimateTempo, type Tempo } from "./tempo";
 const STYLES_BY_TEMPO: DanceStyle[] = ["salsa", "bachata"];
 /** Two 8-counts. */
 const MIN_EIGHTH_COUNT = 4 * EIGHTHS_PER_MEASURE;
-/** A style is less likely at a tempo that it is rarely danced to. */
-const UNUSUAL_TEMPO_WEIGHT = 0.5;
 /** A style is not tried when its tempo has less than this share of the other's weight. */
 const MIN_WEIGHT_SHARE = 0.45;
-
-/** Under this margin a style's pattern is not in the song at all. */
-const MIN_FITTING_MARGIN = 0.05;
 /** A pattern that fits this well, at a tempo clearer than the other style's, ends the search. */
 const DECISIVE_MARGIN = 0.25;
 const DECISIVE_WEIGHT_RATIO = 1.1;
-const SAME_TEMPO_TOLERANCE = 0.02;
-
-/** The song as heard in one style. */
-export interface StyleCandidate {
-  style: DanceStyle;
-  tempo: Tempo;
-  eighths: EighthFeatures;
-  decoding: MeasureDecoding;
-}
 
 interface SearchOptions {
   style?: DanceStyle;
@@ -42,38 +33,12 @@ interface SearchOptions {
   onProgress: (fraction: number) => void;
 }
 
-function weighTempo({ clarity, isInUsualRange }: Tempo): number {
-  return Math.max(0, clarity) * (isInUsualRange ? 1 : UNUSUAL_TEMPO_WEIGHT);
-}
-
 function isClearestTempo(tempo: Tempo, options: { tempo: Tempo }[]): boolean {
   return options.every(
     (option) =>
       option.tempo === tempo ||
       weighTempo(tempo) > DECISIVE_WEIGHT_RATIO * weighTempo(option.tempo),
   );
-}
-
-function scoreCandidate({ tempo, decoding }: StyleCandidate): number {
-  return decoding.match * Math.sqrt(weighTempo(tempo));
-}
-
-/**
- * In music that fits neither style, salsa's pattern can put the bass, and so the count, on
- * the off-beats. At a tempo that both styles share, bachata's straight pattern is safer.
- */
-function chooseCandidate(candidates: StyleCandidate[]): StyleCandidate {
-  const best = candidates.reduce((leader, candidate) =>
-    scoreCandidate(candidate) > scoreCandidate(leader) ? candidate : leader,
-  );
-  if (best.decoding.margin >= MIN_FITTING_MARGIN) return best;
-  const straight = candidates.find(
-    ({ style, tempo }) =>
-      style === "bachata" &&
-      tempo.isInUsualRange &&
-      Math.abs(tempo.bpm / best.tempo.bpm - 1) < SAME_TEMPO_TOLERANCE,
-  );
-  return straight ?? best;
 }
 
 function listPlausibleTempos(
@@ -131,5 +96,6 @@ export async function findBestCandidate(
       `found fewer than ${MIN_EIGHTH_COUNT} eighth notes`,
     );
   }
-  return chooseCandidate(candidates);
+  const [first, second] = candidates;
+  return second ? chooseCandidate(first, second) : first;
 }

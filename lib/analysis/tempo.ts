@@ -12,8 +12,11 @@ const MAX_LAG = FFT_SIZE - BLOCK_FRAME_COUNT;
 /** A true tempo repeats at the eighth, the beat, the half measure, the measure and the bar. */
 const LAGS_IN_BEATS = [0.5, 1, 2, 4, 8];
 const SEARCH_STEP_RATIO = 1.001;
-/** A tempo outside the style's range must be this much clearer than the best inside it. */
-const OUT_OF_RANGE_CLARITY_RATIO = 1.25;
+/**
+ * A tempo outside the style's range must be this much clearer than the best inside it. The
+ * ratio is under 5 / 4, because two thirds of a true tempo also meets four of the five lags.
+ */
+const OUT_OF_RANGE_CLARITY_RATIO = 1.12;
 /** How far a tapped or typed tempo may be from the music's. */
 const TARGET_TOLERANCE = 0.04;
 
