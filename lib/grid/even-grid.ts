@@ -31,9 +31,11 @@ export function createEvenBeatTimes({
 }
 
 /** Creates a manual grid with a phrase start at `firstBeatMs` and every 32 beats around it. */
-export function createEvenGrid(options: EvenGridOptions): Grid {
-  const firstBeatMs = Math.max(0, Math.round(options.firstBeatMs));
-  const beatTimesMs = createEvenBeatTimes({ ...options, firstBeatMs });
+export function createGridFromBeats({
+  bpm,
+  firstBeatMs,
+  beatTimesMs,
+}: Pick<Grid, "bpm" | "firstBeatMs" | "beatTimesMs">): Grid {
   const phraseStarts: number[] = [];
   for (
     let start = beatTimesMs.indexOf(firstBeatMs) % DEFAULT_PHRASE_BEAT_COUNT;
@@ -43,7 +45,7 @@ export function createEvenGrid(options: EvenGridOptions): Grid {
     phraseStarts.push(start);
   }
   return {
-    bpm: options.bpm,
+    bpm,
     firstBeatMs,
     beatTimesMs,
     phraseStarts,
@@ -51,4 +53,10 @@ export function createEvenGrid(options: EvenGridOptions): Grid {
     source: "manual",
     communityGridId: null,
   };
+}
+
+export function createEvenGrid(options: EvenGridOptions): Grid {
+  const firstBeatMs = Math.max(0, Math.round(options.firstBeatMs));
+  const beatTimesMs = createEvenBeatTimes({ ...options, firstBeatMs });
+  return createGridFromBeats({ bpm: options.bpm, firstBeatMs, beatTimesMs });
 }

@@ -1,1 +1,5 @@
-export type VideoServices = object;
+import type { ComponentType } from "react";
+
+import type { WebPageViewProps } from "../web-page-view";
+
+export type VideoServices = { WebPageView: ComponentType<WebPageViewProps> };

@@ -1,3 +1,5 @@
 import type { VideoServices } from "@/lib/services/groups/video";
 
-export const videoServices: VideoServices = {};
+import { DeviceWebPageView } from "../web-page-view";
+
+export const videoServices: VideoServices = { WebPageView: DeviceWebPageView };

@@ -1,0 +1,1 @@
+export { AddVideoScreen as default } from "@/components/video/AddVideoScreen";
