@@ -7,6 +7,7 @@ import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { Sheet } from "@/components/ui/Sheet";
+import { VideoMenuCard } from "@/components/video/VideoMenuCard";
 import { openThread } from "@/lib/crew/thread-navigation";
 import {
   getLayoutHistoryAtom,
@@ -59,6 +60,7 @@ export function PlayerMenuSheet({
           style={styles.historyButton}
         />
       </View>
+      {song && <VideoMenuCard song={song} />}
       <ListCard>
         <ListRow
           icon={icons.speed}

@@ -2,6 +2,7 @@ import { useAtom } from "jotai";
 import type { ReactNode } from "react";
 
 import { NoteSheets } from "@/components/notes/NoteSheets";
+import { ShareGridSheet } from "@/components/video/ShareGridSheet";
 import { playerSheetAtom } from "@/lib/playback/player-ui";
 
 import { PlayerMenuSheet } from "./PlayerMenuSheet";
@@ -15,6 +16,7 @@ export function PlayerSheets(): ReactNode {
       <NoteSheets />
       {sheet?.type === "menu" && <PlayerMenuSheet onClose={close} />}
       {sheet?.type === "practice" && <PracticeSheet onClose={close} />}
+      {sheet?.type === "shareGrid" && <ShareGridSheet onClose={close} />}
     </>
   );
 }

@@ -2,6 +2,8 @@ import type { ComponentType } from "react";
 
 import { FormationBody } from "@/components/formation/FormationBody";
 import { FormationHeader } from "@/components/formation/FormationHeader";
+import { TapBody } from "@/components/video/tap/TapBody";
+import { TapHeader } from "@/components/video/tap/TapHeader";
 import type { PlayerMode } from "@/lib/playback/player-ui";
 
 import { FullscreenBody } from "./fullscreen/FullscreenBody";
@@ -18,6 +20,8 @@ export function getModeView(mode: PlayerMode): ModeView {
       return { Header: FullscreenVideoHeader, Body: FullscreenBody };
     case "formation":
       return { Header: FormationHeader, Body: FormationBody };
+    case "tap":
+      return { Header: TapHeader, Body: TapBody };
     default:
       return { Header: PlayerHeader, Body: PlayerBody };
   }

@@ -3,6 +3,7 @@ import { test as base, expect } from "@playwright/test";
 import { TUTORIAL_IDS } from "@/lib/tutorial/tutorial-ids";
 
 import { API_URL } from "./urls";
+import { mockVideoSite } from "./video-site";
 
 const RETURNING_USER_RECORDS = {
   "is-onboarded": true,
@@ -26,6 +27,7 @@ async function prepareContext(context, records, pageErrors) {
     window.conteoApiUrl = apiUrl;
   }, API_URL);
   await seedRecords(context, records);
+  await mockVideoSite(context);
   context.on("weberror", (webError) => pageErrors.push(webError.error()));
 }
 

@@ -7,6 +7,7 @@ import {
 } from "@/lib/services/media-player";
 import type { Services } from "@/lib/services/services";
 import type { Store } from "@/lib/storage/record-atom";
+import { createVideoLinkMedia } from "@/lib/video/video-link-media";
 
 import { createAudioSources } from "./audio-sources";
 import type { PlaybackAtoms } from "./playback-atoms";
@@ -51,10 +52,11 @@ export function createSongMedia(
         }),
       };
     case "videoFile":
-    case "videoLink":
       return {
         createPlayer: services.createVideoFilePlayer,
         sources: createVideoFileSources(services, song),
       };
+    case "videoLink":
+      return createVideoLinkMedia(services, store, song, song.media.videoId);
   }
 }

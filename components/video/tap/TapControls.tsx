@@ -1,5 +1,6 @@
 import { useAtomValue } from "jotai";
-import type { ReactNode } from "react";
+import { selectAtom } from "jotai/utils";
+import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
@@ -24,13 +25,17 @@ const MAX_PAD_HEIGHT = 220;
 type PadState = "start" | "paused" | "first" | "counting" | "along";
 
 function usePadState(session: TapSession): PadState {
-  const { isPlayingAtom, beatIndexAtom, getSongTimeMs } = usePlayback();
+  const { isPlayingAtom, clockAtom, getSongTimeMs } = usePlayback();
   const isPlaying = useAtomValue(isPlayingAtom);
   const tapCount = session.tapTimesMs.length;
-  // Rendering on each beat lets the hint notice that a run has timed out.
-  useAtomValue(beatIndexAtom);
+  // Each report of the player evaluates this again, so the hint notices that a run timed out.
+  const isActiveAtom = useMemo(
+    () => selectAtom(clockAtom, () => isRunActive(session, getSongTimeMs())),
+    [clockAtom, session, getSongTimeMs],
+  );
+  const isActive = useAtomValue(isActiveAtom);
   if (!isPlaying) return tapCount === 0 ? "start" : "paused";
-  if (!isRunActive(session, getSongTimeMs())) return "first";
+  if (!isActive) return "first";
   return tapCount < MAX_TAP_COUNT ? "counting" : "along";
 }
 
