@@ -12,6 +12,8 @@ import { useAddSongFile } from "@/lib/library/use-add-song-file";
 import type { Note } from "@/lib/notes/note-file";
 import { IMPORT_NOTE_PATH } from "@/lib/notes/note-import";
 import { icons } from "@/lib/theme/icons";
+import { openAddVideo } from "@/lib/video/add-video-route";
+import { isVideoId } from "@/lib/video/video-id";
 
 type AddSongOptionsProps = { note: Note; onAdd: () => void };
 
@@ -26,11 +28,14 @@ export function AddSongOptions({
   const isForSample = useAtomValue(missingSamplesAtom).some(
     ({ fingerprint }) => fingerprint === note.fingerprint,
   );
-  const option = isForSample ? "addSamples" : "addSong";
+  const isForVideo = isVideoId(note.fingerprint);
+  const ownSongOption = isForVideo ? "addVideo" : "addSong";
+  const option = isForSample ? "addSamples" : ownSongOption;
 
   function addSong(): void {
     onAdd();
     if (isForSample) addMissingSamples();
+    else if (isForVideo) openAddVideo({ videoId: note.fingerprint, purpose: "note" });
     else addSongFile();
   }
 
@@ -39,7 +44,7 @@ export function AddSongOptions({
       <ListRow
         title={t(`notes.import.${option}.title`)}
         subtitle={t(`notes.import.${option}.hint`)}
-        icon={icons.addFile}
+        icon={isForVideo ? icons.link : icons.addFile}
         hasChevron
         onPress={addSong}
       />
