@@ -5,6 +5,7 @@ import Svg, { Circle } from "react-native-svg";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { useGridCredit } from "@/components/video/use-grid-credit";
 import { getSongAtom } from "@/lib/library/song-store";
 import { getLoadedSlotAtom } from "@/lib/notes/loaded-slot";
 import { playerModeAtom, playerSheetAtom } from "@/lib/playback/player-ui";
@@ -40,8 +41,9 @@ export function PlayerHeader(): ReactNode {
   const song = useAtomValue(getSongAtom(songId));
   const slot = useAtomValue(getLoadedSlotAtom(songId));
   const loopDescription = useLoopDescription();
+  const gridCredit = useGridCredit(songId);
   if (!song) return null;
-  const facts = [t(`common.style.${song.style}`), slot?.name];
+  const facts = [t(`common.style.${song.style}`), slot?.name ?? gridCredit];
   return (
     <ScreenHeader
       title={song.title}

@@ -18,7 +18,14 @@ export type MediaStatus = {
 };
 
 export type MediaErrorReason =
-  "unreadable" | "missing" | "diskFull" | "audioBusy";
+  | "unreadable"
+  | "missing"
+  | "diskFull"
+  | "audioBusy"
+  | "videoOffline"
+  | "videoUnavailable"
+  | "videoNotEmbeddable"
+  | "videoFailed";
 
 export class MediaError extends Error {
   constructor(
