@@ -24,9 +24,12 @@ export function LinkField({ text, onChangeText }: LinkFieldProps): ReactNode {
   const problem = "problem" in link && text.trim() && !isTyping && link.problem;
 
   function changeText(newText: string): void {
-    setIsTyping(Math.abs(newText.length - text.length) === 1);
-    onChangeText(newText);
-    if (parseVideoId(newText)) Keyboard.dismiss();
+    const isKeystroke = Math.abs(newText.length - text.length) === 1;
+    const videoId = parseVideoId(newText);
+    setIsTyping(isKeystroke);
+    // A pasted message would push its link out of the field.
+    onChangeText(videoId && !isKeystroke ? `youtu.be/${videoId}` : newText);
+    if (videoId) Keyboard.dismiss();
   }
 
   const trailing = text ? (

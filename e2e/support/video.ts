@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
-import { callApi, createIdentity, createUser } from "./account";
-import { openAddSheet } from "./library";
+import { callApi, createIdentity, createUser, seedSession } from "./account";
+import { openAddSheet, waitForPlayer } from "./library";
 import { getButton } from "./player";
 import { expect } from "./test";
 
@@ -43,6 +43,15 @@ export async function publishGrid(videoId, name, overrides = {}) {
     },
   });
   return { author, grid };
+}
+
+/** Signs in and opens the Player on another user's 120 BPM grid. Returns the song's ID. */
+export async function openWithCommunityGrid(page, videoId = createVideoId()) {
+  const { author } = await publishGrid(videoId, "marisol");
+  await seedSession(page, await createUser());
+  await pasteVideoLink(page, videoId);
+  await getButton(page, `Use the grid by @${author.handle}`).click();
+  return waitForPlayer(page);
 }
 
 export async function chooseFromPlayerMenu(page, name) {

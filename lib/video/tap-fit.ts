@@ -1,15 +1,22 @@
-import { clampValue, computeMedian } from "@/lib/analysis/statistics";
+import { computeMedian, findMaximumIndex } from "@/lib/analysis/statistics";
 import { MIN_TAP_COUNT } from "@/lib/grid/tap-tempo";
 
 /** The gaps of 240 BPM less some jitter, and of 40 BPM. */
 const MIN_GAP_MS = 200;
 const MAX_GAP_MS = 1500;
-/** The tempo is estimated again after this many taps, from twice as many on each side. */
-const TEMPO_BLOCK_LENGTH = 8;
+/** The initial tempo comes from this many taps. */
+const SEARCH_TAP_COUNT = 24;
+/** It is searched this many steps to each side of their median gap, in fractions of that gap. */
+const SEARCH_STEP_COUNT = 50;
+const SEARCH_STEP = 0.004;
 /** A tap further than this from every expected beat is a stray one. In beats. */
-const MAX_OFFSET = 0.3;
-/** The share of a tap's offset by which the expected beats move toward it. */
-const PHASE_GAIN = 0.35;
+const MAX_OFFSET = 0.35;
+/** The shares of a tap's offset by which the expected beats move, and their duration changes. */
+const PHASE_GAIN = 0.25;
+const TEMPO_GAIN = 0.02;
+/** Taps at another tempo lie 0.25 beats off on average. Above this, the tempo is searched again. */
+const MAX_MEAN_OFFSET = 0.21;
+const MEAN_OFFSET_GAIN = 0.12;
 /** Two bars of taps on each side average out a dancer's jitter and still follow a band. */
 const SMOOTHING_RADIUS = 16;
 const STEADINESS_TAP_COUNT = 8;
@@ -25,37 +32,48 @@ export type TapFit = {
   isSteady: boolean;
 };
 
-/** Returns the beat's duration around `tapIndex`, or null if no gap there is a plausible beat. */
-function estimateBeatMs(tapTimesMs: number[], tapIndex: number): number | null {
-  const nearbyMs = tapTimesMs.slice(
-    Math.max(0, tapIndex - 2 * TEMPO_BLOCK_LENGTH),
-    tapIndex + 2 * TEMPO_BLOCK_LENGTH,
-  );
-  const gapsMs = nearbyMs
-    .slice(1)
-    .map((timeMs, index) => timeMs - nearbyMs[index])
-    .filter((gapMs) => gapMs >= MIN_GAP_MS && gapMs <= MAX_GAP_MS);
-  if (gapsMs.length < MIN_TAP_COUNT - 1) return null;
-  // The median ignores missed and doubled taps; the mean of the gaps near it cancels jitter.
-  const medianMs = computeMedian(gapsMs);
-  const singleGapsMs = gapsMs.filter(
-    (gapMs) => Math.abs(gapMs / medianMs - 1) <= MAX_OFFSET,
-  );
-  return singleGapsMs.reduce((sum, gapMs) => sum + gapMs) / singleGapsMs.length;
+/** Measures how well the taps share one phase of `beatMs`. Missed and doubled taps barely lower it. */
+function computeCoherence(tapTimesMs: number[], beatMs: number): number {
+  let real = 0;
+  let imaginary = 0;
+  for (const timeMs of tapTimesMs) {
+    real += Math.cos((2 * Math.PI * timeMs) / beatMs);
+    imaginary += Math.sin((2 * Math.PI * timeMs) / beatMs);
+  }
+  return Math.hypot(real, imaginary);
 }
 
-/** Gives each tap its beat. A missed beat is skipped; of two taps on a beat the closer one stays. */
+/** Returns the beat's duration from `tapIndex` on, or null if too few gaps are plausible beats. */
+function searchBeatMs(tapTimesMs: number[], tapIndex: number): number | null {
+  const windowMs = tapTimesMs.slice(tapIndex, tapIndex + SEARCH_TAP_COUNT);
+  const gapsMs = windowMs
+    .slice(1)
+    .map((timeMs, index) => timeMs - windowMs[index])
+    .filter((gapMs) => gapMs >= MIN_GAP_MS && gapMs <= MAX_GAP_MS);
+  if (gapsMs.length < MIN_TAP_COUNT - 1) return null;
+  const medianMs = computeMedian(gapsMs);
+  const candidatesMs = Array.from(
+    { length: 2 * SEARCH_STEP_COUNT + 1 },
+    (_, index) => medianMs * (1 + (index - SEARCH_STEP_COUNT) * SEARCH_STEP),
+  );
+  const scores = candidatesMs.map((beatMs) => computeCoherence(windowMs, beatMs));
+  return candidatesMs[findMaximumIndex(scores)];
+}
+
+/**
+ * Gives each tap its beat, by following phase and tempo with an alpha-beta filter. A missed beat
+ * is skipped; of two taps on one beat the closer one stays.
+ */
 function numberTaps(tapTimesMs: number[]): NumberedTap[] {
-  let beatMs = estimateBeatMs(tapTimesMs, 0);
-  if (beatMs === null) return [];
+  const initialBeatMs = searchBeatMs(tapTimesMs, 0);
+  if (initialBeatMs === null) return [];
   const taps = [{ beatIndex: 0, timeMs: tapTimesMs[0] }];
+  let beatMs = initialBeatMs;
   let beatIndex = 0;
   let phaseMs = tapTimesMs[0];
+  let meanOffset = 0;
 
   for (let tapIndex = 1; tapIndex < tapTimesMs.length; tapIndex++) {
-    if (tapIndex % TEMPO_BLOCK_LENGTH === 0) {
-      beatMs = estimateBeatMs(tapTimesMs, tapIndex) ?? beatMs;
-    }
     const timeMs = tapTimesMs[tapIndex];
     const stepCount = Math.round((timeMs - phaseMs) / beatMs);
     const expectedMs = phaseMs + stepCount * beatMs;
@@ -63,12 +81,19 @@ function numberTaps(tapTimesMs: number[]): NumberedTap[] {
     const nextOffsetMs = (tapTimesMs[tapIndex + 1] ?? Infinity) - expectedMs;
     if (stepCount < 1 || Math.abs(nextOffsetMs) < Math.abs(offsetMs)) continue;
 
-    // A stray tap still pulls the phase, so that the beats follow a dancer who has shifted.
-    const maxOffsetMs = MAX_OFFSET * beatMs;
+    const offset = Math.abs(offsetMs) / beatMs;
     beatIndex += stepCount;
-    phaseMs =
-      expectedMs + PHASE_GAIN * clampValue(offsetMs, -maxOffsetMs, maxOffsetMs);
-    if (Math.abs(offsetMs) <= maxOffsetMs) taps.push({ beatIndex, timeMs });
+    phaseMs = expectedMs;
+    meanOffset += MEAN_OFFSET_GAIN * (offset - meanOffset);
+    if (meanOffset > MAX_MEAN_OFFSET) {
+      beatMs = searchBeatMs(tapTimesMs, tapIndex) ?? beatMs;
+      phaseMs = timeMs;
+      meanOffset = 0;
+    } else if (offset <= MAX_OFFSET) {
+      phaseMs += PHASE_GAIN * offsetMs;
+      beatMs += TEMPO_GAIN * offsetMs;
+      taps.push({ beatIndex, timeMs });
+    }
   }
   return taps;
 }

@@ -1,22 +1,20 @@
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { BeatGrid } from "@/components/player/grid/BeatGrid";
 import { PlaybackGate } from "@/components/player/PlaybackGate";
 import { usePlayerMetrics } from "@/components/player/use-player-metrics";
-import { Text } from "@/components/ui/Text";
 import { usePlayback } from "@/lib/playback/use-playback";
 import { spacing } from "@/lib/theme/tokens";
 import { useTapAlong } from "@/lib/video/use-tap-along";
 
+import { GridPlaceholder } from "./GridPlaceholder";
 import { TapControls } from "./TapControls";
 import { TapCountTile } from "./TapCountTile";
 import { TapTempoCard } from "./TapTempoCard";
 
 export function TapBody(): ReactNode {
-  const { t } = useTranslation();
   const { gap, videoCountCardHeight: height } = usePlayerMetrics();
   const grid = useAtomValue(usePlayback().gridAtom);
   const tapAlong = useTapAlong();
@@ -33,11 +31,7 @@ export function TapBody(): ReactNode {
           <BeatGrid />
         </View>
       ) : (
-        <View style={styles.placeholder}>
-          <Text variant="bodySmall" color="textSecondary" isCompact>
-            {t("video.tap.gridPlaceholder")}
-          </Text>
-        </View>
+        <GridPlaceholder />
       )}
       <TapControls {...tapAlong} />
     </PlaybackGate>
@@ -47,5 +41,4 @@ export function TapBody(): ReactNode {
 const styles = StyleSheet.create({
   cards: { flexDirection: "row", gap: spacing.sm, marginHorizontal: spacing.md },
   grid: { flex: 1, pointerEvents: "none" },
-  placeholder: { flex: 1, alignItems: "center", justifyContent: "center" },
 });

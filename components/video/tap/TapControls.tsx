@@ -95,12 +95,12 @@ const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
     row: { flexDirection: "row", gap: spacing.sm },
     playButton: {
-      width: 56,
+      width: sizes.button,
       height: sizes.button,
       borderRadius: radius.control,
       backgroundColor: colors.surfaceMuted,
     },
-    startOverButton: { flex: 2 },
-    saveButton: { flex: 3 },
+    startOverButton: { maxWidth: "34%" },
+    saveButton: { flex: 1 },
   }),
 );
