@@ -35,13 +35,17 @@ test("acceptance 8: user A publishes a grid, and user B pastes the same link and
   await tapAlong(pageA, { bpm: 126, tapCount: 10, missedIndices: [5] });
   await getButton(pageA, "Pause").click();
   await getButton(pageA, "Use 126 BPM").click();
-  await pageA.getByRole("button", { name: /^Bar \d+, count 1/ }).first().click();
+  await pageA
+    .getByRole("button", { name: /^Bar \d+, count 1/ })
+    .first()
+    .click();
   await pageA.getByRole("textbox", { name: "Memo" }).fill("Hammerlock");
   await getButton(pageA, "Save").click();
   await chooseFromPlayerMenu(pageA, "Share grid");
   await getButton(getSheet(pageA, "Share grid"), "Share grid").click();
   const shareRequest = pageA.waitForRequest(
-    (request) => request.method() === "POST" && request.url().endsWith("/grids"),
+    (request) =>
+      request.method() === "POST" && request.url().endsWith("/grids"),
   );
   await getButton(pageA, "I agree").click();
   await expect(pageA.getByText("Grid shared")).toBeVisible();
@@ -80,13 +84,19 @@ test("lists grids after sign-in, most used first, and reports and blocks", async
   const cards = page.getByTestId("community-grid");
   await expect(cards).toContainText(["Most used", diego.author.handle]);
 
-  await cards.first().getByRole("button", { name: /^Options/ }).click();
+  await cards
+    .first()
+    .getByRole("button", { name: /^Options/ })
+    .click();
   await getRow(page, "Report grid").click();
   await page.getByRole("radio", { name: /^Spam/ }).click();
   await getButton(page, "Send report").click();
   await expect(page.getByText("Your report was sent")).toBeVisible();
 
-  await cards.last().getByRole("button", { name: /^Options/ }).click();
+  await cards
+    .last()
+    .getByRole("button", { name: /^Options/ })
+    .click();
   await getRow(page, `Block @${diego.author.handle}`).click();
   await getButton(page, "Block").click();
   await expect(cards.filter({ hasText: diego.author.handle })).toBeHidden();
@@ -127,7 +137,9 @@ test("switches a song to another community grid, and keeps its memos", async ({
   await chooseFromPlayerMenu(page, "Community grids");
   await getButton(page, `Use the grid by @${author.handle}`).click();
 
-  await expect(page.getByText(`Grid by @${author.handle}`, { exact: true })).toBeVisible();
+  await expect(
+    page.getByText(`Grid by @${author.handle}`, { exact: true }),
+  ).toBeVisible();
   await expect(page.getByTitle("Embedded player")).toHaveCount(1);
   expect(await readSongRecord(page, songId, "memos")).toEqual([
     { beatIndex: 10, text: "Hammerlock" },

@@ -69,8 +69,10 @@ test("re-taps one stretch as one undoable edit", async ({ page }) => {
   expect(grid.beatTimesMs).not.toEqual(savedGrid.beatTimesMs);
   expect(grid.beatTimesMs.slice(-8)).toEqual(savedGrid.beatTimesMs.slice(-8));
   await getButton(page, "More").click();
-  await getButton(page.getByRole("dialog"), "Undo").dispatchEvent("click");
-  await expect.poll(() => readSongRecord(page, songId, "grid")).toEqual(savedGrid);
+  await getButton(page.getByRole("dialog"), "Undo").click();
+  await expect
+    .poll(() => readSongRecord(page, songId, "grid"))
+    .toEqual(savedGrid);
 });
 
 test("freezes the count while the video buffers", async ({ page }) => {
@@ -97,7 +99,7 @@ test("freezes the count while the video buffers", async ({ page }) => {
 test("shows the speed that the player took", async ({ page }) => {
   await openWithCommunityGrid(page);
   await playVideo(page);
-  await page.getByRole("button", { name: /^(Slower|Decrease)/ }).click();
+  await getButton(page, "Decrease speed").click();
   await expect(page.getByText("0.75×")).toBeVisible();
   expect(await evaluatePlayer(page, (player) => player.rate)).toBe(0.75);
 });
@@ -107,14 +109,16 @@ test("jumps by bar without starting the video, and loops back to A", async ({
 }) => {
   await openWithCommunityGrid(page);
   await jumpToBar(page, 3);
-  await page.getByRole("button", { name: /^Set (loop start|A)/ }).click();
+  await getButton(page, "Set loop start A").click();
   await jumpToBar(page, 4);
-  await page.getByRole("button", { name: /^Set (loop end|B)/ }).click();
+  await getButton(page, "Set loop end B").click();
   expect(await evaluatePlayer(page, (player) => player.state)).toBe(-1);
 
   await getButton(page, "Play").click();
   await expect
-    .poll(() => evaluatePlayer(page, (player) => player.seekTargetsMs.slice(0, 2)))
+    .poll(() =>
+      evaluatePlayer(page, (player) => player.seekTargetsMs.slice(0, 2)),
+    )
     .toEqual([8000, 8000]);
 });
 

@@ -1,13 +1,15 @@
+import type { Grid } from "@/lib/grid/grid";
+
 const MS_PER_MINUTE = 60_000;
 
 /** The Lehmer generator. Returns a function that gives values between 0 and 1. */
-function createRandom(seed) {
+function createRandom(seed: number) {
   const modulus = 2 ** 31 - 1;
   let state = (seed * 2_654_435) % modulus;
   return () => (state = (state * 48_271) % modulus) / modulus;
 }
 
-function sampleNormal(random) {
+function sampleNormal(random: () => number) {
   return Math.sqrt(-2 * Math.log(random())) * Math.cos(2 * Math.PI * random());
 }
 
@@ -16,7 +18,7 @@ function sampleNormal(random) {
  * `jitterMs` is the standard deviation. A doubled tap lands anywhere before the next beat.
  */
 export function simulateTaps({
-  seed,
+  seed = 1,
   durationMs = 240_000,
   startBpm = 180,
   endBpm = 195,
@@ -43,14 +45,14 @@ export function simulateTaps({
 }
 
 /** Compares beats by their index from the first tap, so a slipped count makes every later beat wrong. */
-export function measureBeatErrors(grid, expectedTimesMs) {
+export function measureBeatErrors(grid: Grid, expectedTimesMs: number[]) {
   const firstIndex = grid.beatTimesMs.indexOf(grid.firstBeatMs);
   return expectedTimesMs.map((timeMs, index) =>
     Math.abs((grid.beatTimesMs[firstIndex + index] ?? Infinity) - timeMs),
   );
 }
 
-export function computeFractionWithin(errorsMs, toleranceMs) {
+export function computeFractionWithin(errorsMs: number[], toleranceMs: number) {
   return (
     errorsMs.filter((errorMs) => errorMs <= toleranceMs).length /
     errorsMs.length

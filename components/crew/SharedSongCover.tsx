@@ -3,10 +3,8 @@ import type { ReactNode } from "react";
 
 import { SongArtwork } from "@/components/library/SongArtwork";
 import { SongCover } from "@/components/ui/SongCover";
-import {
-  isVideoFingerprint,
-  songsByFingerprintAtom,
-} from "@/lib/crew/crew-songs";
+import { songsByFingerprintAtom } from "@/lib/crew/crew-songs";
+import { isVideoId } from "@/lib/video/video-id";
 
 type SharedSongCoverProps = { fingerprint: string; size?: number };
 
@@ -20,7 +18,7 @@ export function SharedSongCover({
   return (
     <SongCover
       fingerprint={fingerprint}
-      isVideo={isVideoFingerprint(fingerprint)}
+      isVideo={isVideoId(fingerprint)}
       size={size}
     />
   );

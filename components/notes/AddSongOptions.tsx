@@ -35,7 +35,8 @@ export function AddSongOptions({
   function addSong(): void {
     onAdd();
     if (isForSample) addMissingSamples();
-    else if (isForVideo) openAddVideo({ videoId: note.fingerprint, purpose: "note" });
+    else if (isForVideo)
+      openAddVideo({ videoId: note.fingerprint, purpose: "note" });
     else addSongFile();
   }
 

@@ -43,7 +43,7 @@ export function PlayerHeader(): ReactNode {
   const loopDescription = useLoopDescription();
   const gridCredit = useGridCredit(songId);
   if (!song) return null;
-  const facts = [t(`common.style.${song.style}`), slot?.name ?? gridCredit];
+  const facts = [gridCredit ?? t(`common.style.${song.style}`), slot?.name];
   return (
     <ScreenHeader
       title={song.title}

@@ -23,7 +23,9 @@ export function AddVideoIntro(): ReactNode {
   const artwork = (
     <View style={[styles.artwork, { backgroundColor: colors.accent }]}>
       <Rings color={colors.white} opacity={0.16} radii={[170, 125, 80]} />
-      <View><Dancers height={ARTWORK_HEIGHT - 16} /></View>
+      <View>
+        <Dancers height={ARTWORK_HEIGHT - 16} />
+      </View>
     </View>
   );
   return (

@@ -36,7 +36,10 @@ export function CommunityGridCard({
   const styles = useStyles();
   const handle = grid.authorHandle;
   return (
-    <Card testID="community-grid" style={[styles.card, isFirst && styles.first]}>
+    <Card
+      testID="community-grid"
+      style={[styles.card, isFirst && styles.first]}
+    >
       <View style={styles.row}>
         <Avatar handle={handle} size={40} />
         <View style={styles.texts}>

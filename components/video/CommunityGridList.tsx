@@ -54,7 +54,9 @@ export function CommunityGridList({
         key={grid.id}
         grid={grid}
         isFirst={index === 0}
-        isMostUsed={index === 0 && grid.useCount > (grids[1]?.useCount ?? Infinity)}
+        isMostUsed={
+          index === 0 && grid.useCount > (grids[1]?.useCount ?? Infinity)
+        }
         isLoading={grid.id === pendingGridId}
         onUse={() => onUse(grid)}
         onOpenMenu={() => setMenuGrid(grid)}

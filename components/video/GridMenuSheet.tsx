@@ -11,10 +11,14 @@ import { WithdrawSheet } from "./WithdrawSheet";
 type GridMenuSheetProps = { grid: CommunityGrid; onClose: () => void };
 
 /** Report and Block for another dancer's grid, and Withdraw for the user's own. */
-export function GridMenuSheet({ grid, onClose }: GridMenuSheetProps): ReactNode {
+export function GridMenuSheet({
+  grid,
+  onClose,
+}: GridMenuSheetProps): ReactNode {
   const { t } = useTranslation();
   const [isWithdrawing, setIsWithdrawing] = useState(false);
-  if (isWithdrawing) return <WithdrawSheet gridId={grid.id} onClose={onClose} />;
+  if (isWithdrawing)
+    return <WithdrawSheet gridId={grid.id} onClose={onClose} />;
   const withdrawAction: ListRowProps = {
     title: t("video.withdraw.action"),
     icon: icons.delete,

@@ -1,11 +1,9 @@
-import { useIsFocused } from "expo-router";
-import { useSetAtom } from "jotai";
-import { useEffect, useRef, useState, type ReactNode } from "react";
+import { useRef, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { createThemedStyles } from "@/lib/theme/theme";
 import { radius, spacing } from "@/lib/theme/tokens";
-import { overlayTopInsetAtom } from "@/lib/ui/overlay-inset";
+import { useOverlayTopInset } from "@/lib/ui/use-overlay-top-inset";
 
 /** The embedded player's terms require 200 pt. */
 const HEIGHT = 202;
@@ -15,14 +13,7 @@ export function PreviewFrame({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const frameRef = useRef<View>(null);
   const [bottom, setBottom] = useState(0);
-  const setOverlayTopInset = useSetAtom(overlayTopInsetAtom);
-  const isFocused = useIsFocused();
-
-  useEffect(() => {
-    if (!isFocused) return;
-    setOverlayTopInset(bottom);
-    return () => setOverlayTopInset(0);
-  }, [isFocused, bottom, setOverlayTopInset]);
+  useOverlayTopInset(bottom);
 
   return (
     <View

@@ -40,7 +40,12 @@ type ShareFormProps = ShareGridSheetProps & {
   grid: Grid;
 };
 
-function ShareForm({ song, videoId, grid, onClose }: ShareFormProps): ReactNode {
+function ShareForm({
+  song,
+  videoId,
+  grid,
+  onClose,
+}: ShareFormProps): ReactNode {
   const { t } = useTranslation();
   const store = useStore();
   const account = useAtomValue(accountAtom);
@@ -75,7 +80,8 @@ function ShareForm({ song, videoId, grid, onClose }: ShareFormProps): ReactNode 
     return <RulesSheet onAccepted={shareGrid} onClose={hideRules} />;
   }
 
-  const otherHandle = creditedHandle === account?.handle ? null : creditedHandle;
+  const otherHandle =
+    creditedHandle === account?.handle ? null : creditedHandle;
   const footer = account?.handle ? (
     <Button
       label={t(ownGrid ? "video.share.update" : "video.share.title")}

@@ -87,7 +87,9 @@ export function VideoDetails({
           />
         ) : (
           <Button
-            label={t(hasGrid ? "video.preview.open" : "video.preview.tapMyself")}
+            label={t(
+              hasGrid ? "video.preview.open" : "video.preview.tapMyself",
+            )}
             icon={hasGrid ? icons.playCircle : icons.tap}
             variant="outline"
             disabled={!video}

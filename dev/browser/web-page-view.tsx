@@ -1,9 +1,4 @@
-import {
-  useEffect,
-  useImperativeHandle,
-  useRef,
-  type ReactNode,
-} from "react";
+import { useEffect, useImperativeHandle, useRef, type ReactNode } from "react";
 
 import type { WebPageViewProps } from "@/lib/services/web-page-view";
 

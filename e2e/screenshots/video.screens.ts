@@ -48,11 +48,17 @@ test("community grids", async ({ page }) => {
   await pasteVideoLink(page, videoId);
   await page.getByText("Most used").waitFor();
   await captureScreen(page, "video-grids");
-  await page.getByRole("button", { name: /^Options for the grid/ }).first().click();
+  await page
+    .getByRole("button", { name: /^Options for the grid/ })
+    .first()
+    .click();
   await captureScreen(page, "video-grids-menu");
   await getButton(page.getByRole("dialog"), "Close").click();
 
-  await page.getByRole("button", { name: /^Use the grid/ }).first().click();
+  await page
+    .getByRole("button", { name: /^Use the grid/ })
+    .first()
+    .click();
   await playVideo(page);
   await captureScreen(page, "video-player");
   await getButton(page, "More").click();

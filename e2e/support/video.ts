@@ -63,7 +63,9 @@ export async function chooseFromPlayerMenu(page, name) {
 export async function evaluatePlayer(page, callback) {
   const frame = page.getByTitle("Embedded player").last();
   await expect
-    .poll(() => frame.evaluate((element) => "mockPlayer" in element.contentWindow))
+    .poll(() =>
+      frame.evaluate((element) => "mockPlayer" in element.contentWindow),
+    )
     .toBe(true);
   const player = await frame.evaluateHandle(
     (element) => element.contentWindow.mockPlayer,

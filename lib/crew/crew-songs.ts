@@ -4,13 +4,6 @@ import type { Song } from "@/lib/library/song";
 import { allSongsAtom } from "@/lib/library/song-store";
 import { getNoteSlotsAtom, type NoteSlot } from "@/lib/notes/note-slots";
 
-const VIDEO_ID_LENGTH = 11;
-
-/** A video link's fingerprint is its video ID; a file's is a much longer hash. */
-export function isVideoFingerprint(fingerprint: string): boolean {
-  return fingerprint.length === VIDEO_ID_LENGTH;
-}
-
 /** Matches a thread or a shared note to the user's own copy of its song. */
 export const songsByFingerprintAtom = atom(
   (get) => new Map(get(allSongsAtom).map((song) => [song.fingerprint, song])),

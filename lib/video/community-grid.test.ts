@@ -35,7 +35,9 @@ test.each([
 
 test("sends no phrase names", () => {
   const grid = createGrid({ phraseStarts: [0], phraseNames: ["Mambo"] });
-  expect(JSON.stringify(createGridRequest(VIDEO_ID, grid))).not.toMatch("Mambo");
+  expect(JSON.stringify(createGridRequest(VIDEO_ID, grid))).not.toMatch(
+    "Mambo",
+  );
 });
 
 test("refuses a response whose phrases lie outside its beats", () => {

@@ -72,11 +72,16 @@ test.each([
   ["https://www.youtube.com/watch?v=k7Qe2mXb9Lw", true, false],
   ["https://ads.example/", undefined, false],
   ["vnd.youtube://k7Qe2mXb9Lw", false, false],
-])("loading %s with isTopFrame=%s is allowed: %s", (url, isTopFrame, expected) => {
-  startLoading();
-  const request = { url, isTopFrame };
-  expect(mockWebView.props.onShouldStartLoadWithRequest(request)).toBe(expected);
-});
+])(
+  "loading %s with isTopFrame=%s is allowed: %s",
+  (url, isTopFrame, expected) => {
+    startLoading();
+    const request = { url, isTopFrame };
+    expect(mockWebView.props.onShouldStartLoadWithRequest(request)).toBe(
+      expected,
+    );
+  },
+);
 
 test("opens the player's web links outside the app, and no other scheme", () => {
   const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(true);

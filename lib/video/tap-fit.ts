@@ -56,7 +56,9 @@ function searchBeatMs(tapTimesMs: number[], tapIndex: number): number | null {
     { length: 2 * SEARCH_STEP_COUNT + 1 },
     (_, index) => medianMs * (1 + (index - SEARCH_STEP_COUNT) * SEARCH_STEP),
   );
-  const scores = candidatesMs.map((beatMs) => computeCoherence(windowMs, beatMs));
+  const scores = candidatesMs.map((beatMs) =>
+    computeCoherence(windowMs, beatMs),
+  );
   return candidatesMs[findMaximumIndex(scores)];
 }
 
@@ -125,8 +127,12 @@ function fitLocalLine(
     sumXX += weight * x * x;
     sumXY += weight * x * y;
   }
-  const beatMs = (totalWeight * sumXY - sumX * sumY) / (totalWeight * sumXX - sumX * sumX);
-  return { timeMs: center.timeMs + (sumY - beatMs * sumX) / totalWeight, beatMs };
+  const beatMs =
+    (totalWeight * sumXY - sumX * sumY) / (totalWeight * sumXX - sumX * sumX);
+  return {
+    timeMs: center.timeMs + (sumY - beatMs * sumX) / totalWeight,
+    beatMs,
+  };
 }
 
 /** Fits smooth beats through ascending song times. Returns null until 4 taps agree on a tempo. */

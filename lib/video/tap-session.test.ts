@@ -3,6 +3,7 @@ import { gridSchema } from "@/lib/grid/grid";
 import { createGrid } from "@/test-support/create-grid";
 import { simulateTaps } from "@/test-support/simulate-taps";
 
+import { fitTaps } from "./tap-fit";
 import {
   addSessionTap,
   buildSessionGrid,
@@ -12,7 +13,10 @@ import {
 const DURATION_MS = 64_000;
 
 function listTaps(startMs, tapCount, beatMs = 500) {
-  return Array.from({ length: tapCount }, (_, index) => startMs + index * beatMs);
+  return Array.from(
+    { length: tapCount },
+    (_, index) => startMs + index * beatMs,
+  );
 }
 
 function tapGrid(tapTimesMs, savedGrid = null) {
@@ -112,12 +116,16 @@ test.each([
       missRate: 0.3,
       doubleRate: 0.3,
     });
-    const startsMs = [(seed * 7919) % 50_000, (seed * 3571) % 50_000];
-    return tapGrid(
-      startsMs.flatMap((startMs) => tapTimesMs.map((timeMs) => startMs + timeMs)),
-      savedGrid,
+    const beatTimesMs = fitTaps(tapTimesMs)?.beatTimesMs;
+    if (!beatTimesMs) return null;
+    const stretches = [7919, 3571].map((factor) =>
+      beatTimesMs.map((timeMs) => timeMs + ((seed * factor) % 50_000)),
     );
+    const session = { ...EMPTY_TAP_SESSION, stretches };
+    return buildSessionGrid(session, savedGrid, DURATION_MS);
   }).filter(Boolean);
   expect(grids.length).toBeGreaterThan(50);
-  expect(grids.filter((grid) => !gridSchema.safeParse(grid).success)).toEqual([]);
+  expect(grids.filter((grid) => !gridSchema.safeParse(grid).success)).toEqual(
+    [],
+  );
 });

@@ -29,7 +29,8 @@ function isTappingAlong({ tapTimesMs }: TapSession): boolean {
 
 /** Whether a tap at `timeMs` would continue the current run, and so need not be a 1. */
 export function isRunActive(session: TapSession, timeMs: number): boolean {
-  const gapMs = timeMs - (session.tapTimesMs[session.tapTimesMs.length - 1] ?? Infinity);
+  const gapMs =
+    timeMs - (session.tapTimesMs[session.tapTimesMs.length - 1] ?? Infinity);
   const timeoutMs = isTappingAlong(session)
     ? TAP_ALONG_TIMEOUT_MS
     : TAP_RESET_TIMEOUT_MS;

@@ -17,7 +17,8 @@ const PLAYLIST_PATTERN = /[?&]list=|^\/(playlist|embed\/videoseries)/i;
 /** Embed paths that happen to have 11 characters. */
 const RESERVED_PATH_SEGMENTS = ["videoseries", "live_stream"];
 /** Messengers insert these when they wrap a line or set its direction. */
-const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
+const INVISIBLE_CHARACTER_PATTERN =
+  /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
 /** The escapes of "/", ":", "=", "?" and "&", in a link that a redirect carries as a parameter. */
 const ESCAPED_DELIMITER_PATTERN = /%(2f|3a|3d|3f|26)/gi;
 const MAX_TEXT_LENGTH = 10_000;

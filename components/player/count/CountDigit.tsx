@@ -18,7 +18,11 @@ const COUNT_ONE_SCALE = 1.12;
 /** The height of Inter's line box, in font sizes. Its digits are centred in it. */
 const LINE_BOX_RATIO = 1.22;
 
-type CountDigitProps = { state: CountState; fontSize: number; color: string };
+type CountDigitProps = {
+  state: Pick<CountState, "beatIndex" | "count" | "isBeforeFirstBeat">;
+  fontSize: number;
+  color: string;
+};
 
 /** The big count, centred in its parent. It switches on the beat and then settles. */
 export function CountDigit({

@@ -1,5 +1,4 @@
-import { useIsFocused } from "expo-router";
-import { useAtomValue, useSetAtom } from "jotai";
+import { useAtomValue } from "jotai";
 import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
@@ -7,7 +6,7 @@ import { useKeyboardState } from "react-native-keyboard-controller";
 import { getIsMirroredAtom } from "@/lib/playback/practice-settings";
 import { usePlayback } from "@/lib/playback/use-playback";
 import { useTheme } from "@/lib/theme/theme";
-import { overlayTopInsetAtom } from "@/lib/ui/overlay-inset";
+import { useOverlayTopInset } from "@/lib/ui/use-overlay-top-inset";
 
 const ASPECT_RATIO = 16 / 9;
 /** The embedded player's terms require 200 pt. */
@@ -19,8 +18,6 @@ export function VideoSlot(): ReactNode {
   const { colors } = useTheme();
   const { songId, player, pause } = usePlayback();
   const isMirrored = useAtomValue(getIsMirroredAtom(songId));
-  const setOverlayTopInset = useSetAtom(overlayTopInsetAtom);
-  const isFocused = useIsFocused();
   const windowSize = useWindowDimensions();
   const [bottom, setBottom] = useState(0);
 
@@ -32,11 +29,7 @@ export function VideoSlot(): ReactNode {
     if (isCollapsed) pause();
   }, [isCollapsed, pause]);
 
-  useEffect(() => {
-    if (!isFocused || isCollapsed) return;
-    setOverlayTopInset(bottom);
-    return () => setOverlayTopInset(0);
-  }, [isFocused, isCollapsed, bottom, setOverlayTopInset]);
+  useOverlayTopInset(isCollapsed ? 0 : bottom);
 
   if (!("View" in player)) return null;
   const height = Math.max(

@@ -18,7 +18,10 @@ export function GridPlaceholder(): ReactNode {
         {COUNTS.map((count) => (
           <View
             key={count}
-            style={[styles.cell, count % BEATS_PER_MEASURE === 0 && styles.round]}
+            style={[
+              styles.cell,
+              count % BEATS_PER_MEASURE === 0 && styles.round,
+            ]}
           />
         ))}
       </View>

@@ -39,6 +39,10 @@ export function TapBody(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  cards: { flexDirection: "row", gap: spacing.sm, marginHorizontal: spacing.md },
+  cards: {
+    flexDirection: "row",
+    gap: spacing.sm,
+    marginHorizontal: spacing.md,
+  },
   grid: { flex: 1, pointerEvents: "none" },
 });

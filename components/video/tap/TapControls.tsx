@@ -52,7 +52,10 @@ export function TapControls({
   const { formatBpm } = useFormatters();
   const styles = useStyles();
   const padState = usePadState(session);
-  const spareHeight = Math.max(0, useWindowDimensions().height - RESERVED_HEIGHT);
+  const spareHeight = Math.max(
+    0,
+    useWindowDimensions().height - RESERVED_HEIGHT,
+  );
   const saveLabel =
     tappedGrid && !hasSavedGrid
       ? t("video.tap.use", { bpm: formatBpm(tappedGrid.bpm) })

@@ -51,7 +51,12 @@ export function TapTempoCard({ session }: { session: TapSession }): ReactNode {
             />
           ))}
         </View>
-        <Text variant="caption" color="textSecondary" isCompact style={styles.label}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          isCompact
+          style={styles.label}
+        >
           {isTappingAlong
             ? t("video.tap.tapCount", { count: tapCount })
             : t("video.tap.progress", { tapCount, total: MAX_TAP_COUNT })}
