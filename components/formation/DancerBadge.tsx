@@ -37,10 +37,9 @@ export function DancerBadge({
     >
       <Text
         allowFontScaling={false}
-        numberOfLines={1}
         style={[
           styles.label,
-          // The box is wider than the badge, so that wide letters are never cut to an ellipsis.
+          // The box is wider than the badge, so that wide letters never wrap.
           { width: 2 * diameter, fontSize, color: getLabelColor(color) },
         ]}
       >
@@ -57,7 +56,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
   },
   label: {
-    maxWidth: "300%",
     fontFamily: fonts.extraBold,
     letterSpacing: -0.2,
     textAlign: "center",

@@ -1,4 +1,3 @@
-import { useSetAtom } from "jotai";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
@@ -7,13 +6,13 @@ import { ControlPanel } from "@/components/player/controls/ControlPanel";
 import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
 import { createFormation } from "@/lib/formation/dancer-edits";
-import { replaceFormationAtom } from "@/lib/formation/formation-editing";
 import { getPresetPoints } from "@/lib/formation/presets";
 import {
   convertToViewPoint,
   getStageGeometry,
   type Size,
 } from "@/lib/formation/stage-geometry";
+import { useFormationEditor } from "@/lib/formation/use-formation-editor";
 import { usePlayback } from "@/lib/playback/use-playback";
 import { spacing } from "@/lib/theme/tokens";
 
@@ -26,13 +25,13 @@ const INITIAL_DANCER_COUNT = 4;
 
 export function EmptyFormation(): ReactNode {
   const { t } = useTranslation();
-  const { songId, pause } = usePlayback();
-  const replaceFormation = useSetAtom(replaceFormationAtom);
+  const { pause } = usePlayback();
+  const { replaceFormation } = useFormationEditor();
   const [dancerCount, setDancerCount] = useState(INITIAL_DANCER_COUNT);
 
   function startFormation(): void {
     pause();
-    replaceFormation(songId, createFormation(dancerCount));
+    replaceFormation(createFormation(dancerCount));
   }
 
   return (
@@ -72,7 +71,7 @@ function TeamPreview({
 }): ReactNode {
   const geometry = getStageGeometry(size, dancerCount, false);
   const { dotDiameter } = geometry;
-  const points = getPresetPoints("rueda", dancerCount);
+  const points = getPresetPoints("v", dancerCount);
   return (
     <>
       <StageFloor size={size} geometry={geometry} />

@@ -16,7 +16,7 @@ import { playerModeAtom } from "@/lib/playback/player-ui";
 import { usePlayback } from "@/lib/playback/use-playback";
 import { icons } from "@/lib/theme/icons";
 
-import { FORMATION_TUTORIAL } from "./tutorials";
+import { DANCERS_TUTORIAL, FORMATION_TUTORIAL } from "./tutorials";
 
 export function FormationHeader(): ReactNode {
   const { t } = useTranslation();
@@ -35,8 +35,7 @@ export function FormationHeader(): ReactNode {
       title={t("player.formation")}
       subtitle={loopDescription ?? summary}
       onBack={() => store.set(playerModeAtom, "player")}
-      // The steps point at the editor's controls, which the empty state does not have.
-      tutorial={formation ? FORMATION_TUTORIAL : undefined}
+      tutorial={formation ? FORMATION_TUTORIAL : DANCERS_TUTORIAL}
       actions={
         <>
           {canRedo && (

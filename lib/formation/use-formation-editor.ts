@@ -7,13 +7,14 @@ import { toastAtom } from "@/lib/ui/toast";
 
 import { createEditorAtoms, type EditorAtoms } from "./editor-atoms";
 import type { Formation } from "./formation";
-import { editFormationAtom } from "./formation-editing";
+import { editFormationAtom, replaceFormationAtom } from "./formation-editing";
 
 type FormationEditor = EditorAtoms & {
   /** Applies and saves `edit`, which receives the edited beat. */
   editFormation: (
     edit: (formation: Formation, beatIndex: number) => Formation,
   ) => void;
+  replaceFormation: (formation: Formation | null) => void;
 };
 
 /** A context would not reach the Player's header and sheets, which render outside the editor. */
@@ -34,20 +35,29 @@ export function useFormationEditor(): FormationEditor {
   const playback = usePlayback();
   return useMemo(() => {
     const atoms = getEditorAtoms(playback);
+    const { songId } = playback;
+
+    function saveOrReport(save: () => void): void {
+      try {
+        save();
+      } catch {
+        const message = t("formation.saveFailed");
+        store.set(toastAtom, { message, isError: true });
+      }
+    }
+
     return {
       ...atoms,
       editFormation(edit) {
         const beatIndex = store.get(atoms.editedBeatIndexAtom);
-        try {
-          store.set(editFormationAtom, playback.songId, (formation) =>
+        saveOrReport(() =>
+          store.set(editFormationAtom, songId, (formation) =>
             edit(formation, beatIndex),
-          );
-        } catch {
-          store.set(toastAtom, {
-            message: t("formation.saveFailed"),
-            isError: true,
-          });
-        }
+          ),
+        );
+      },
+      replaceFormation(formation) {
+        saveOrReport(() => store.set(replaceFormationAtom, songId, formation));
       },
     };
   }, [playback, store, t]);

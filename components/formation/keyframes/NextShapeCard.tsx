@@ -58,7 +58,7 @@ function NextShapeDetails({
           {title} · {shortOverline}
         </Text>
         <Text variant="title" isCompact style={textStyle}>
-          {t(`formation.playback.${next ? "nextShape" : "finalShape"}`)}
+          {t(`formation.playback.${next ? "nextShape" : "holdShape"}`)}
         </Text>
         {next && (
           <Text variant="bodyStrong" isCompact style={textStyle}>

@@ -13,13 +13,13 @@ import { SectionHeader } from "@/components/ui/SectionHeader";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { Sheet } from "@/components/ui/Sheet";
 import type { Dancer } from "@/lib/formation/formation";
-import { replaceFormationAtom } from "@/lib/formation/formation-editing";
 import {
   arePathsShownAtom,
   getFollowedDancerIdAtom,
   isSnappingOnAtom,
   isStageRotatedAtom,
 } from "@/lib/formation/stage-settings";
+import { useFormationEditor } from "@/lib/formation/use-formation-editor";
 import type { Grid } from "@/lib/grid/grid";
 import { usePlayback } from "@/lib/playback/use-playback";
 import { spacing } from "@/lib/theme/tokens";
@@ -135,11 +135,11 @@ function StageToggles(): ReactNode {
 function DeleteFormationSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { songId } = usePlayback();
-  const replaceFormation = useSetAtom(replaceFormationAtom);
+  const { replaceFormation } = useFormationEditor();
   const setFollowedId = useSetAtom(getFollowedDancerIdAtom(songId));
 
   function deleteFormation(): void {
-    replaceFormation(songId, null);
+    replaceFormation(null);
     setFollowedId(null);
   }
 

@@ -67,7 +67,7 @@ export const StageFloor = memo(function StageFloor({
     <View style={styles.floor}>
       <Rings
         color={tones.violet.solid}
-        opacity={0.1}
+        opacity={0.075}
         radii={LIGHT_RADIUS_RATIOS.map((ratio) => ratio * height)}
         centerY={scale.y > 0 ? height : 0}
       />
@@ -84,7 +84,7 @@ export const StageFloor = memo(function StageFloor({
         <Path
           d={createMarksPath(geometry)}
           stroke={colors.white}
-          strokeOpacity={0.22}
+          strokeOpacity={0.28}
           strokeWidth={2.2}
           strokeLinecap="round"
         />
