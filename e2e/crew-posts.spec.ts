@@ -12,6 +12,12 @@ import {
   readSavedCache,
   writePost,
 } from "./support/crew";
+import {
+  dragShape,
+  expectShape,
+  openEditor,
+  startFormation,
+} from "./support/formation";
 import { addSampleSongs, openSong, waitForPlayer } from "./support/library";
 import {
   closeSheet,
@@ -126,6 +132,10 @@ test("a note posted in a song's thread from the Player imports on another phone"
   await seedSession(page, users[0]);
   await addSampleSongs(page);
   const senderSongId = await openSong(page, SONG_TITLE);
+  const shape = [[0.125, 0.9]];
+  await startFormation(page);
+  await dragShape(page, shape);
+  await getButton(page, "Back").click();
   const slotsSheet = await openNoteSlots(page);
   await saveSlot(page, 2, "Giro doble ñ");
   await closeSheet(slotsSheet);
@@ -151,4 +161,6 @@ test("a note posted in a song's thread from the Player imports on another phone"
   expect(await readSongRecord(readerPage, songId, "note-slots")).toMatchObject([
     { slotNumber: 1, name: "Giro doble ñ" },
   ]);
+  await openEditor(readerPage);
+  await expectShape(readerPage, shape);
 });

@@ -3,26 +3,15 @@ import { createSong } from "@/test-support/create-song";
 
 import { createSongFile } from "../support/audio-fixtures";
 import { addSampleSongs, importSong, openSong } from "../support/library";
-import { getButton, jumpToBar, readGrid, waitForMedia } from "../support/player";
+import {
+  getButton,
+  jumpToBar,
+  readGrid,
+  waitForMedia,
+} from "../support/player";
 import { seedRecords, test } from "../support/test";
 import { captureScreen } from "./capture";
-
-/** Reloads the Player with `records` in place of the song's own. */
-async function reloadWithRecords(page, songId, records) {
-  await page.goto("/");
-  await page.evaluate(
-    ([id, entries]) => {
-      for (const [name, value] of entries) {
-        localStorage.setItem(
-          `conteo\\song:${id}:${name}`,
-          JSON.stringify({ version: 1, value }),
-        );
-      }
-    },
-    [songId, Object.entries(records)],
-  );
-  await page.goto(`/song/${songId}`);
-}
+import { reloadWithRecords } from "./song-records";
 
 test("sample song", async ({ page }) => {
   await addSampleSongs(page);
