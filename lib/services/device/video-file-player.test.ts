@@ -106,3 +106,18 @@ test("rejects a load that fails", async () => {
   native.setStatus("error", { message: "unsupported codec" });
   await expect(loading).rejects.toMatchObject({ reason: "unreadable" });
 });
+
+test("loads when the ready event arrives before the status property changes", async () => {
+  const { native, loading } = startLoading(4500);
+  native.events.emit("statusChange", { status: "readyToPlay" });
+  await loading;
+  expect(native.currentTime).toBe(4.5);
+});
+
+test("does not restart a video whose pause event arrives before the playing property changes", async () => {
+  const { native, player } = await loadPlayer();
+  player.play();
+  const play = jest.spyOn(native, "play");
+  native.events.emit("playingChange", { isPlaying: false });
+  expect(play).not.toHaveBeenCalled();
+});

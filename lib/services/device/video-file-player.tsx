@@ -1,4 +1,8 @@
-import { createVideoPlayer, VideoView } from "expo-video";
+import {
+  createVideoPlayer,
+  VideoView,
+  type VideoPlayerStatus,
+} from "expo-video";
 import { StyleSheet } from "react-native";
 
 import type {
@@ -19,17 +23,15 @@ export function createDeviceVideoFilePlayer(
   player.staysActiveInBackground = true;
   player.showNowPlayingNotification = true;
 
-  const loadWaiter = createLoadWaiter(
-    () => player.status === "readyToPlay",
-    listener,
-  );
-  let rate = 1;
+  // iOS emits each event before it updates the matching property, so the events are the truth.
+  let status: VideoPlayerStatus = "idle";
   let isPlaying = false;
-  let isBuffering = false;
+  let rate = 1;
+  const loadWaiter = createLoadWaiter(() => status === "readyToPlay", listener);
 
   function getState(): MediaStatus["state"] {
     if (isPlaying) return "playing";
-    return isBuffering ? "buffering" : "paused";
+    return status === "loading" ? "buffering" : "paused";
   }
 
   function report(state: MediaStatus["state"], timeSeconds: number): void {
@@ -37,15 +39,15 @@ export function createDeviceVideoFilePlayer(
     listener.onStatus({ state, positionMs: timeSeconds * 1000, rate });
   }
 
-  /** On iOS, setting `playbackRate` starts a paused player. */
+  /** On iOS, setting `playbackRate` starts a paused player, and `isPlaying` lags a call to `pause`. */
   function applyRateIfPlaying(): void {
-    if (player.playing) player.playbackRate = rate;
+    if (isPlaying && player.playing) player.playbackRate = rate;
   }
 
   const subscriptions = [
-    player.addListener("statusChange", ({ status, error }) => {
-      isBuffering = status === "loading";
-      if (status === "error") loadWaiter.fail(error?.message ?? status);
+    player.addListener("statusChange", (event) => {
+      status = event.status;
+      if (status === "error") loadWaiter.fail(event.error?.message ?? status);
       else loadWaiter.check();
     }),
     player.addListener("playingChange", (event) => {
