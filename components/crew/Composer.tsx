@@ -1,7 +1,7 @@
 import { useAtom, useAtomValue } from "jotai";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, Keyboard, StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { RulesSheet } from "@/components/moderation/RulesSheet";
 import { TutorialTarget } from "@/components/tutorial/TutorialTarget";
@@ -40,11 +40,6 @@ function DraftForm({ feed, threadTitle, onSent }: DraftFormProps): ReactNode {
   const errorMessage = useCrewErrorMessage()(error);
   const closeSheet = (): void => setSheet(null);
 
-  function openSheet(name: "attach" | "rules"): void {
-    Keyboard.dismiss();
-    setSheet(name);
-  }
-
   function sendDraft(): void {
     closeSheet();
     if (!isPending) mutate(undefined, { onSuccess: onSent });
@@ -65,7 +60,7 @@ function DraftForm({ feed, threadTitle, onSent }: DraftFormProps): ReactNode {
           label={t("crew.attach.title")}
           icon={icons.attach}
           variant="tonal"
-          onPress={() => openSheet("attach")}
+          onPress={() => setSheet("attach")}
         />
         <ComposerInput
           label={t(
@@ -84,7 +79,7 @@ function DraftForm({ feed, threadTitle, onSent }: DraftFormProps): ReactNode {
           variant="primary"
           aria-busy={isPending}
           disabled={!canSendDraft(draft)}
-          onPress={hasAcceptedRules ? sendDraft : () => openSheet("rules")}
+          onPress={hasAcceptedRules ? sendDraft : () => setSheet("rules")}
         />
       </View>
       {sheet === "attach" && (

@@ -1,12 +1,14 @@
 import { useAtomValue, useSetAtom } from "jotai";
-import { useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
+  Keyboard,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
 } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button } from "@/components/ui/Button";
@@ -18,12 +20,21 @@ import { placeCard } from "@/lib/tutorial/placement";
 import { useTargetFrame } from "@/lib/tutorial/targets";
 import { finishTutorialAtom, type Tutorial } from "@/lib/tutorial/tutorial";
 import { overlayTopInsetAtom } from "@/lib/ui/overlay-inset";
+import { useAnnouncement } from "@/lib/ui/use-announcement";
 import { useBackButton } from "@/lib/ui/use-back-button";
 
 import { Spotlight } from "./Spotlight";
 
 const ARROW_SIZE = 18;
 const ARROW_MARGIN = 34;
+
+/** The keyboard would cover the card. A field with `autoFocus` can open it after the tutorial. */
+function useHiddenKeyboard(): void {
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  useEffect(() => {
+    if (isKeyboardVisible) Keyboard.dismiss();
+  }, [isKeyboardVisible]);
+}
 
 export function TutorialOverlay({
   tutorial,
@@ -42,6 +53,8 @@ export function TutorialOverlay({
   const target = useTargetFrame(step.target);
   const closeTutorial = (): void => finishTutorial(tutorial);
   useBackButton(closeTutorial);
+  useHiddenKeyboard();
+  useAnnouncement(`${t(step.titleKey)}\n${t(step.bodyKey)}`);
 
   const stepCount = tutorial.steps.length;
   const isLastStep = stepIndex === stepCount - 1;
@@ -65,6 +78,7 @@ export function TutorialOverlay({
     >
       <Spotlight target={target} top={overlayTop} />
       <View
+        aria-live="polite"
         onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
         style={[
           styles.card,
@@ -75,7 +89,7 @@ export function TutorialOverlay({
           },
         ]}
       >
-        <ScrollView aria-live="polite" contentContainerStyle={styles.content}>
+        <ScrollView contentContainerStyle={styles.content}>
           <View style={styles.row}>
             <IconTile icon={step.icon} tint="amber" size={44} />
             <View style={styles.texts}>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { icons, type IconSymbol } from "@/lib/theme/icons";
 import { useTheme } from "@/lib/theme/theme";
 import { radius, sizes, spacing } from "@/lib/theme/tokens";
+import { useAnnouncement } from "@/lib/ui/use-announcement";
 
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -32,6 +33,7 @@ export function Banner({
   action,
 }: BannerProps): ReactNode {
   const { backgroundColor, color } = getTintColors(useTheme(), tint);
+  useAnnouncement(message);
   return (
     <View
       role="alert"

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
 import { useAtomValue } from "jotai";
-import { useRef, type ReactNode } from "react";
+import { useLayoutEffect, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
   Keyboard,
@@ -89,6 +89,8 @@ export function SheetFrame({
   }
 
   useBackButton(dismissSheet);
+  // Otherwise a field under the scrim keeps the keyboard. The sheet's own fields mount later.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   return (
     <SheetPortal>

@@ -6,6 +6,7 @@ import type { IconSymbol } from "@/lib/theme/icons";
 import { createThemedStyles, useTheme } from "@/lib/theme/theme";
 import { fonts, radius, sizes, spacing } from "@/lib/theme/tokens";
 import { countCharacters } from "@/lib/ui/text";
+import { useAnnouncement } from "@/lib/ui/use-announcement";
 
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -49,6 +50,7 @@ export function TextField({
   const errorText = isTooLong
     ? t("common.textTooLong", { maxLength: characterLimit })
     : error;
+  useAnnouncement(errorText);
   return (
     <View style={styles.field}>
       {!isLabelHidden && (

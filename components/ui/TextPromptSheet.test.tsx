@@ -1,4 +1,5 @@
 import { screen, userEvent } from "@testing-library/react-native";
+import { AccessibilityInfo, Keyboard } from "react-native";
 
 import { renderInApp } from "@/test-support/render-app";
 
@@ -38,4 +39,18 @@ test("asks before closing with unsaved text", async () => {
   await typeIntoPrompt("Mambo");
   await userEvent.press(screen.getByRole("button", { name: "Close" }));
   expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
+});
+
+test("has VoiceOver speak the field's error", async () => {
+  await typeIntoPrompt("Montuno");
+  const errorText = screen.getByRole("alert").props.children;
+  expect(
+    AccessibilityInfo.announceForAccessibilityWithOptions,
+  ).toHaveBeenLastCalledWith(errorText, { queue: true });
+});
+
+test("takes the keyboard from a field under the sheet", async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, "dismiss");
+  await typeIntoPrompt("Mambo");
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
