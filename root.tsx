@@ -10,7 +10,7 @@ import { useAppLanguage } from "@/lib/i18n/use-app-language";
 import { ServicesContext, type Services } from "@/lib/services/services";
 import { FONT_ASSETS } from "@/lib/theme/font-assets";
 
-const routes = require.context("./app", true, /\.tsx?$/);
+import { routeContext } from "./route-context";
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -30,7 +30,7 @@ export function Root({ services }: { services: Services }): ReactNode {
       <GestureHandlerRootView>
         <KeyboardProvider>
           <AppThemeProvider>
-            <ExpoRoot context={routes} />
+            <ExpoRoot context={routeContext} />
           </AppThemeProvider>
         </KeyboardProvider>
       </GestureHandlerRootView>

@@ -1,5 +1,9 @@
 import { useKeepAwake } from "expo-keep-awake";
-import { useFocusEffect, useLocalSearchParams } from "expo-router";
+import {
+  useFocusEffect,
+  useIsFocused,
+  useLocalSearchParams,
+} from "expo-router";
 import { useAtomValue, useStore } from "jotai";
 import { useCallback, useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -92,13 +96,17 @@ function PlayerLayout(): ReactNode {
   const styles = useStyles();
   const store = useStore();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const mode = useAtomValue(playerModeAtom);
   const grid = useAtomValue(getGridAtom(usePlayback().songId));
   const { Header, Body } = getModeView(grid ? mode : "tap");
 
   useKeepAwake();
   useCountHaptics();
-  useBackButton(() => store.set(playerModeAtom, "player"), mode !== "player");
+  useBackButton(
+    () => store.set(playerModeAtom, "player"),
+    isFocused && mode !== "player",
+  );
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>

@@ -9,10 +9,11 @@ import { SheetHost } from "@/components/ui/SheetHost";
 import { ToastHost } from "@/components/ui/ToastHost";
 import { useTheme } from "@/lib/theme/theme";
 import { activeTutorialAtom } from "@/lib/tutorial/tutorial";
+import { isBackInterceptedAtom } from "@/lib/ui/use-back-button";
 
-/** No route is a native modal: on iOS one would cover sheets, toasts and tutorials. */
+const PLAYER_ROUTE_NAME = "song/[songId]";
+
 export function RootNavigator(): ReactNode {
-  const { colors } = useTheme();
   const tutorial = useAtomValue(activeTutorialAtom);
   return (
     <AccountProvider>
@@ -22,17 +23,30 @@ export function RootNavigator(): ReactNode {
         style={styles.content}
       >
         <SheetHost>
-          <Stack
-            screenOptions={{
-              headerShown: false,
-              contentStyle: { backgroundColor: colors.background },
-            }}
-          />
+          <RootStack />
         </SheetHost>
       </View>
       {tutorial && <TutorialOverlay key={tutorial.id} tutorial={tutorial} />}
       <ToastHost />
     </AccountProvider>
+  );
+}
+
+/** No route is a native modal: on iOS one would cover sheets, toasts and tutorials. */
+function RootStack(): ReactNode {
+  const { colors } = useTheme();
+  const isBackIntercepted = useAtomValue(isBackInterceptedAtom);
+  return (
+    <Stack
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        contentStyle: { backgroundColor: colors.background },
+        gestureEnabled: !isBackIntercepted,
+        // From iOS 26 a swipe anywhere goes back, which competes with dragging the waveform.
+        fullScreenGestureEnabled:
+          route.name === PLAYER_ROUTE_NAME ? false : undefined,
+      })}
+    />
   );
 }
 
