@@ -59,13 +59,10 @@ export function createMemoryFileStore({ capacityByteCount = 2 ** 40 } = {}) {
       contentByPath.get(getPath(file))?.length ?? null,
     getFreeByteCount: async () => getFreeByteCount(),
     getUri: async (file) => URI_PREFIX + getPath(file),
-    listFiles: async (directory) =>
-      [...contentByPath]
-        .filter(([path]) => path.startsWith(`${directory}/`))
-        .map(([path, content]) => ({
-          name: path.slice(directory.length + 1),
-          byteCount: content.length,
-        })),
+    listFileNames: async (directory) =>
+      [...contentByPath.keys()]
+        .filter((path) => path.startsWith(`${directory}/`))
+        .map((path) => path.slice(directory.length + 1)),
     readRange: async (file, offset, byteCount) =>
       getContent(getPath(file)).slice(offset, offset + byteCount),
     writeFile: async (file, bytes) => setContent(file, new Uint8Array(bytes)),

@@ -99,14 +99,11 @@ export const browserFileStore: FileStore = {
     return objectUrl;
   },
 
-  async listFiles(directory) {
+  async listFileNames(directory) {
     const prefix = `${directory}/`;
-    return [...(await contentByPathPromise)]
-      .filter(([path]) => path.startsWith(prefix))
-      .map(([path, content]) => ({
-        name: path.slice(prefix.length),
-        byteCount: getSize(content),
-      }));
+    return [...(await contentByPathPromise).keys()]
+      .filter((path) => path.startsWith(prefix))
+      .map((path) => path.slice(prefix.length));
   },
 
   async readRange(file, offset, byteCount) {

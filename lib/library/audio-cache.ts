@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import type { FileEntry, FileStore } from "@/lib/services/file-store";
+import type { FileStore, StoredFile } from "@/lib/services/file-store";
 import { readRecord, writeRecord } from "@/lib/storage/records";
 
 import { areSongFilesReserved, getOwnerSongId } from "./song-files";
@@ -12,10 +12,11 @@ const MAX_AUDIO_CACHE_BYTE_COUNT = 512 * 2 ** 20;
 const USAGE_ORDER_KEY = "audio-cache-order";
 const usageOrderSchema = z.array(z.string());
 
-function groupFilesBySong(files: FileEntry[]): Map<string, FileEntry[]> {
-  const filesBySongId = new Map<string, FileEntry[]>();
-  for (const file of files) {
-    const songId = getOwnerSongId(file.name);
+function groupFilesBySong(fileNames: string[]): Map<string, StoredFile[]> {
+  const filesBySongId = new Map<string, StoredFile[]>();
+  for (const name of fileNames) {
+    const songId = getOwnerSongId(name);
+    const file: StoredFile = { directory: "cache", name };
     filesBySongId.set(songId, [...(filesBySongId.get(songId) ?? []), file]);
   }
   return filesBySongId;
@@ -30,7 +31,9 @@ export async function trimAudioCache(
   activeSongId: string,
   maxByteCount = MAX_AUDIO_CACHE_BYTE_COUNT,
 ): Promise<void> {
-  const filesBySongId = groupFilesBySong(await fileStore.listFiles("cache"));
+  const filesBySongId = groupFilesBySong(
+    await fileStore.listFileNames("cache"),
+  );
   const savedOrder = readRecord(USAGE_ORDER_KEY, usageOrderSchema) ?? [];
   const usageOrder = new Set([
     activeSongId,
@@ -42,11 +45,11 @@ export async function trimAudioCache(
   let totalByteCount = 0;
   for (const songId of usageOrder) {
     const files = filesBySongId.get(songId) ?? [];
-    for (const file of files) totalByteCount += file.byteCount;
+    for (const file of files) {
+      totalByteCount += (await fileStore.getByteCount(file)) ?? 0;
+    }
     const isInUse = songId === activeSongId || areSongFilesReserved(songId);
     if (isInUse || totalByteCount <= maxByteCount) continue;
-    for (const { name } of files) {
-      await fileStore.removeFile({ directory: "cache", name });
-    }
+    for (const file of files) await fileStore.removeFile(file);
   }
 }

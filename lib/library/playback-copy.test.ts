@@ -43,7 +43,7 @@ describe("ensurePlaybackCopy", () => {
       onProgress: () => controller.abort(),
     });
     await expect(result).rejects.toThrow();
-    expect(await services.fileStore.listFiles("cache")).toEqual([]);
+    expect(await services.fileStore.listFileNames("cache")).toEqual([]);
   });
 
   test("reports a missing original", async () => {

@@ -59,7 +59,7 @@ async function removeMatchingFiles(
   isMatch: (fileName: string) => boolean,
 ): Promise<void> {
   for (const directory of DIRECTORIES) {
-    for (const { name } of await fileStore.listFiles(directory)) {
+    for (const name of await fileStore.listFileNames(directory)) {
       if (isMatch(name)) await fileStore.removeFile({ directory, name });
     }
   }

@@ -6,8 +6,6 @@ export type FileDirectory = "songs" | "cache";
 
 export type StoredFile = { directory: FileDirectory; name: string };
 
-export type FileEntry = { name: string; byteCount: number };
-
 /** The app's private files. A method that creates a file replaces any file of that name. */
 export interface FileStore {
   /** Returns null if the file does not exist. */
@@ -15,7 +13,7 @@ export interface FileStore {
   getFreeByteCount(): Promise<number>;
   /** Returns a URI that the players and the decoder can open. It is valid until the file changes. */
   getUri(file: StoredFile): Promise<string>;
-  listFiles(directory: FileDirectory): Promise<FileEntry[]>;
+  listFileNames(directory: FileDirectory): Promise<string[]>;
   /** Returns fewer than `byteCount` bytes where the file ends. The result starts at byteOffset 0 of its buffer. */
   readRange(
     file: StoredFile,

@@ -50,9 +50,8 @@ test("moves a file over an existing one", async () => {
   await deviceFileStore.writeFile(COPY, Uint8Array.of(1));
   await deviceFileStore.writeFile(partial, Uint8Array.of(2, 3));
   await deviceFileStore.moveFile(partial, COPY);
-  expect(await deviceFileStore.listFiles("cache")).toEqual([
-    { name: "a.wav", byteCount: 2 },
-  ]);
+  expect(await deviceFileStore.listFileNames("cache")).toEqual(["a.wav"]);
+  expect(await readAll(COPY)).toEqual([2, 3]);
 });
 
 test("copies a file independently of its source", async () => {
@@ -76,7 +75,7 @@ test("works after the system purges the cache", async () => {
   new Directory(Paths.cache, "audio").delete();
   await deviceFileStore.removeFile(COPY);
   expect(await deviceFileStore.getByteCount(COPY)).toBeNull();
-  expect(await deviceFileStore.listFiles("cache")).toEqual([]);
+  expect(await deviceFileStore.listFileNames("cache")).toEqual([]);
   await deviceFileStore.writeFile(COPY, Uint8Array.of(2));
   expect(await readAll(COPY)).toEqual([2]);
 });

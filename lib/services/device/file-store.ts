@@ -13,19 +13,19 @@ import type {
 } from "@/lib/services/file-store";
 import { excludeFromBackup } from "@/modules/backup-exclusion";
 
-function getDirectory(directory: FileDirectory): Directory {
-  return directory === "songs"
-    ? new Directory(Paths.document, "songs")
-    : new Directory(Paths.cache, "audio");
-}
+/** Created once, because each `Directory` and `File` parses its URI in JavaScript. */
+const DIRECTORIES: Record<FileDirectory, Directory> = {
+  songs: new Directory(Paths.document, "songs"),
+  cache: new Directory(Paths.cache, "audio"),
+};
 
 function getFile({ directory, name }: StoredFile): File {
-  return new File(getDirectory(directory), name);
+  return new File(DIRECTORIES[directory], name);
 }
 
 /** Creates the directory on every call, because the system can purge the cache while the app runs. */
 function prepareDestination(file: StoredFile): File {
-  const directory = getDirectory(file.directory);
+  const directory = DIRECTORIES[file.directory];
   directory.create({ idempotent: true, intermediates: true });
   if (file.directory === "songs") excludeFromBackup(directory.uri);
   return getFile(file);
@@ -69,13 +69,9 @@ export const deviceFileStore: FileStore = {
     return getFile(file).uri;
   },
 
-  async listFiles(directoryName) {
-    const directory = getDirectory(directoryName);
-    if (!directory.exists) return [];
-    return directory
-      .list()
-      .filter((entry) => entry instanceof File)
-      .map((file) => ({ name: file.name, byteCount: file.size }));
+  async listFileNames(directory) {
+    // `list` would create a `File` for every song in the Library.
+    return DIRECTORIES[directory].info().files ?? [];
   },
 
   async readRange(file, offset, byteCount) {
