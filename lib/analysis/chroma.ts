@@ -1,3 +1,5 @@
+import { findLastIndexAtMost } from "@/lib/grid/counting";
+
 import { PITCH_SAMPLE_RATE, PITCH_SAMPLES_PER_FRAME } from "./audio-features";
 import { createPowerSpectrum, WINDOW_SIZE } from "./power-spectrum";
 import type { Scheduler } from "./scheduler";
@@ -129,10 +131,7 @@ export function createChromaReader(
   const pitchClassTable = createClassTable(
     (pitch) => Math.round(pitch - tuning) % PITCH_CLASS_COUNT,
   );
-  let previous = {
-    chroma: createChroma(0),
-    offsetsByFrame: new Map<number, number>(),
-  };
+  let previous = { chroma: createChroma(0), frames: [] as number[] };
 
   /** A salsa and a bachata at half its tempo share their windows, to within a frame. */
   function copyFromPrevious(
@@ -140,12 +139,9 @@ export function createChromaReader(
     offset: number,
     frame: number,
   ): boolean {
-    const { offsetsByFrame } = previous;
-    const source =
-      offsetsByFrame.get(frame) ??
-      offsetsByFrame.get(frame - 1) ??
-      offsetsByFrame.get(frame + 1);
-    if (source === undefined) return false;
+    const eighth = findLastIndexAtMost(previous.frames, frame + 1);
+    if (eighth < 0 || previous.frames[eighth] < frame - 1) return false;
+    const source = eighth * PITCH_CLASS_COUNT;
     const end = source + PITCH_CLASS_COUNT;
     chroma.bass.set(previous.chroma.bass.subarray(source, end), offset);
     chroma.mid.set(previous.chroma.mid.subarray(source, end), offset);
@@ -165,7 +161,6 @@ export function createChromaReader(
 
   return async (eighthFrames) => {
     const chroma = createChroma(eighthFrames.length);
-    const offsetsByFrame = new Map<number, number>();
     await scheduler.forEachRange(
       eighthFrames.length,
       WINDOWS_PER_RANGE,
@@ -175,11 +170,10 @@ export function createChromaReader(
           const offset = eighth * PITCH_CLASS_COUNT;
           if (!copyFromPrevious(chroma, offset, frame))
             writeWindow(chroma, offset, frame);
-          offsetsByFrame.set(frame, offset);
         }
       },
     );
-    previous = { chroma, offsetsByFrame };
+    previous = { chroma, frames: eighthFrames };
     return chroma;
   };
 }

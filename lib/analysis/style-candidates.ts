@@ -10,35 +10,25 @@ import { detectOnsets } from "./onsets";
 import type { Scheduler } from "./scheduler";
 import {
   chooseCandidate,
+  isClearSalsa,
   weighTempo,
   type StyleCandidate,
 } from "./style-choice";
 import { EIGHTHS_PER_MEASURE, STYLE_TEMPLATES } from "./style-templates";
 import { computeAutocorrelation, estimateTempo, type Tempo } from "./tempo";
 
-/** Fastest first, so that the slower style can reuse its chroma. */
+/** Salsa first: it can rule out bachata, or else lend it its chroma. */
 const STYLES_BY_TEMPO: DanceStyle[] = ["salsa", "bachata"];
 /** Two 8-counts. */
 const MIN_EIGHTH_COUNT = 4 * EIGHTHS_PER_MEASURE;
 /** A style is not tried when its tempo has less than this share of the other's weight. */
 const MIN_WEIGHT_SHARE = 0.45;
-/** A pattern that fits this well, at a tempo clearer than the other style's, ends the search. */
-const DECISIVE_MARGIN = 0.25;
-const DECISIVE_WEIGHT_RATIO = 1.1;
 
 interface SearchOptions {
   style?: DanceStyle;
   targetBpm?: number;
   /** Called with the share of the search that is done. */
   onProgress: (fraction: number) => void;
-}
-
-function isClearestTempo(tempo: Tempo, options: { tempo: Tempo }[]): boolean {
-  return options.every(
-    (option) =>
-      option.tempo === tempo ||
-      weighTempo(tempo) > DECISIVE_WEIGHT_RATIO * weighTempo(option.tempo),
-  );
 }
 
 function listPlausibleTempos(
@@ -70,6 +60,7 @@ export async function findBestCandidate(
   const readChroma = createChromaReader(features.pitchSignal, scheduler);
   const candidates: StyleCandidate[] = [];
   for (const [index, { style, tempo }] of tempos.entries()) {
+    if (candidates.some((salsa) => isClearSalsa(salsa, tempo))) break;
     options.onProgress((index + 1) / (tempos.length + 1));
     const frames = await trackEighths(features, onsets, tempo.bpm, scheduler);
     if (frames.length < MIN_EIGHTH_COUNT) continue;
@@ -87,8 +78,6 @@ export async function findBestCandidate(
       scheduler,
     );
     candidates.push({ style, tempo, eighths, decoding });
-    if (decoding.margin >= DECISIVE_MARGIN && isClearestTempo(tempo, tempos))
-      break;
   }
   if (candidates.length === 0) {
     throw new AnalysisError(

@@ -10,11 +10,11 @@ const UNUSUAL_TEMPO_WEIGHT = 0.5;
 const MIN_OFF_BEAT_SHARE = 0.15;
 /** Empty off-beats mean a slow bachata counted twice as fast. */
 const EMPTY_OFF_BEAT_WEIGHT = 0.4;
-const SAME_TEMPO_TOLERANCE = 0.02;
-/** Salsa's template has more cues, so it scores this much higher on the same eighths. */
-const SALSA_TEMPLATE_GAIN = 1.15;
+const SAME_TEMPO_TOLERANCE = 0.03;
 /** Under this margin a style's pattern is not in the song at all. */
 const MIN_FITTING_MARGIN = 0.05;
+/** A bachata counted twice as fast stays under this margin, or has empty off-beats. */
+const CLEAR_SALSA_MARGIN = 0.14;
 
 /** The song as heard in one style. */
 export interface StyleCandidate {
@@ -42,11 +42,28 @@ function scoreCandidate(candidate: StyleCandidate): number {
   return candidate.decoding.match * Math.sqrt(weighTempo(candidate.tempo));
 }
 
+function isSameBpm(first: number, second: number): boolean {
+  return Math.abs(first / second - 1) < SAME_TEMPO_TOLERANCE;
+}
+
 function isSharedTempo(first: Tempo, second: Tempo): boolean {
   return (
     first.isInUsualRange &&
     second.isInUsualRange &&
-    Math.abs(first.bpm / second.bpm - 1) < SAME_TEMPO_TOLERANCE
+    isSameBpm(first.bpm, second.bpm)
+  );
+}
+
+/** Returns whether a bachata at `bachataTempo` could only be this salsa at half speed. */
+export function isClearSalsa(
+  salsa: StyleCandidate,
+  bachataTempo: Tempo,
+): boolean {
+  return (
+    salsa.tempo.isInUsualRange &&
+    isSameBpm(salsa.tempo.bpm, 2 * bachataTempo.bpm) &&
+    salsa.decoding.margin >= CLEAR_SALSA_MARGIN &&
+    !hasEmptyOffBeats(salsa)
   );
 }
 
@@ -55,12 +72,17 @@ export function chooseCandidate(
   salsa: StyleCandidate,
   bachata: StyleCandidate,
 ): StyleCandidate {
-  let salsaScore = scoreCandidate(salsa);
   if (isSharedTempo(salsa.tempo, bachata.tempo)) {
+    // Salsa's template contains much of bachata's, so a bachata matches both: compare margins.
     // In music of neither style, salsa's pattern can put the count on the off-beats.
-    if (salsa.decoding.margin < MIN_FITTING_MARGIN) return bachata;
-    salsaScore /= SALSA_TEMPLATE_GAIN;
+    const requiredMargin = Math.max(
+      MIN_FITTING_MARGIN,
+      bachata.decoding.margin,
+    );
+    return salsa.decoding.margin > requiredMargin ? salsa : bachata;
   }
-  if (hasEmptyOffBeats(salsa)) salsaScore *= EMPTY_OFF_BEAT_WEIGHT;
-  return salsaScore > scoreCandidate(bachata) ? salsa : bachata;
+  const salsaWeight = hasEmptyOffBeats(salsa) ? EMPTY_OFF_BEAT_WEIGHT : 1;
+  return salsaWeight * scoreCandidate(salsa) > scoreCandidate(bachata)
+    ? salsa
+    : bachata;
 }
