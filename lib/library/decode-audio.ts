@@ -4,6 +4,7 @@ import {
   createPcmConverter,
   type ConvertedChunk,
 } from "@/lib/analysis/pcm-converter";
+import { throwIfAborted } from "@/lib/analysis/scheduler";
 import { convertFramesToMs, WAV_CHANNEL_COUNT } from "@/lib/audio/wav";
 import type { FileStore } from "@/lib/services/file-store";
 import type { LibraryServices } from "@/lib/services/groups/library";
@@ -29,10 +30,6 @@ type DecodeSongOptions = JobOptions & {
   onDuration?: (durationMs: number) => Promise<void>;
   onChunk: (chunk: ConvertedChunk) => Promise<void> | void;
 };
-
-export function throwIfAborted(signal: AbortSignal): void {
-  if (signal.aborted) throw new Error("signal was aborted");
-}
 
 async function getSourceUri(
   fileStore: FileStore,

@@ -1,12 +1,13 @@
 import { randomUUID } from "expo-crypto";
 
+import { throwIfAborted } from "@/lib/analysis/scheduler";
 import { recordAnalysisAtom } from "@/lib/plan/plan-store";
 import type { PickedFile } from "@/lib/services/file-picker";
 import type { FileStore, StoredFile } from "@/lib/services/file-store";
 import type { Store } from "@/lib/storage/record-atom";
 
 import { trimAudioCache } from "./audio-cache";
-import { throwIfAborted, type AudioServices } from "./decode-audio";
+import type { AudioServices } from "./decode-audio";
 import { computeFingerprint } from "./fingerprint";
 import {
   analyzeImportedFile,
