@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { TutorialTarget } from "@/components/tutorial/TutorialTarget";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
@@ -16,6 +17,7 @@ import { icons } from "@/lib/theme/icons";
 
 import { CrewArtwork } from "./CrewArtwork";
 import { InviteCodeTiles } from "./InviteCodeTiles";
+import { JOIN_TUTORIAL } from "./tutorials";
 
 function openCrewTab(): void {
   router.dismissTo("/crew");
@@ -26,12 +28,19 @@ export function JoinScreen(): ReactNode {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ code: string }>();
   const code = normalizeInviteCode(params.code);
+  const isCodeValid = findInviteCodeProblem(code) === null;
   const { joinCrew, isPending, error } = useJoinByCode(openCrewTab);
   return (
     <Screen
-      header={<ScreenHeader title={t("crew.join.title")} leading="close" />}
+      header={
+        <ScreenHeader
+          title={t("crew.join.title")}
+          leading="close"
+          tutorial={isCodeValid ? JOIN_TUTORIAL : undefined}
+        />
+      }
     >
-      {findInviteCodeProblem(code) ? (
+      {!isCodeValid ? (
         <StateCard
           title={t("crew.link.invalidTitle")}
           body={t("crew.link.invalidBody")}
@@ -48,12 +57,14 @@ export function JoinScreen(): ReactNode {
         >
           <InviteCodeTiles code={code} />
           {error ? <Banner message={error} /> : null}
-          <Button
-            label={t("crew.link.submit")}
-            icon={icons.crew}
-            isLoading={isPending}
-            onPress={() => joinCrew(code)}
-          />
+          <TutorialTarget name="crew.join.submit">
+            <Button
+              label={t("crew.link.submit")}
+              icon={icons.crew}
+              isLoading={isPending}
+              onPress={() => joinCrew(code)}
+            />
+          </TutorialTarget>
         </StateCard>
       )}
     </Screen>

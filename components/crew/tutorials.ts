@@ -67,3 +67,16 @@ export const THREAD_TUTORIAL: Tutorial = {
     },
   ],
 };
+
+export const JOIN_TUTORIAL: Tutorial = {
+  id: "join",
+  nameKey: "crew.join.title",
+  steps: [
+    {
+      target: "crew.join.submit",
+      icon: icons.invite,
+      titleKey: "crew.link.submit",
+      bodyKey: "crew.tutorial.startBody",
+    },
+  ],
+};

@@ -19,6 +19,19 @@ import {
   type UserSummary,
 } from "@/lib/moderation/block-queries";
 import { icons } from "@/lib/theme/icons";
+import type { Tutorial } from "@/lib/tutorial/tutorial";
+
+const TUTORIAL: Tutorial = {
+  id: "blockedUsers",
+  nameKey: "crew.blocked.title",
+  steps: [
+    {
+      icon: icons.shield,
+      titleKey: "crew.tutorial.safetyTitle",
+      bodyKey: "crew.tutorial.safetyBody",
+    },
+  ],
+};
 
 function BlockedUserRow({ user }: { user: UserSummary }): ReactNode {
   const { t } = useTranslation();
@@ -72,7 +85,11 @@ export function BlockedUsersScreen(): ReactNode {
   const requireAccount = useRequireAccount();
   const isSignedIn = useAtomValue(accountAtom) !== null;
   return (
-    <Screen header={<ScreenHeader title={t("crew.blocked.title")} />}>
+    <Screen
+      header={
+        <ScreenHeader title={t("crew.blocked.title")} tutorial={TUTORIAL} />
+      }
+    >
       {isSignedIn ? (
         <BlockedUserList />
       ) : (

@@ -16,6 +16,8 @@ export const TUTORIAL_IDS = [
   "crewStart",
   "crew",
   "thread",
+  "join",
+  "blockedUsers",
   "paywall",
   "settings",
   "account",
