@@ -178,7 +178,7 @@ test("each unusable file gets its reason, and costs nothing", async ({
     await chooseFile(page, pickAnotherButton, file);
     await expect(page.getByText(expectedReason)).toBeVisible();
     await expect(
-      page.getByRole("heading", { name: "Couldn’t read this file" }),
+      page.getByRole("heading", { name: "Couldn't read this file" }),
     ).toBeVisible();
   }
   await page.getByRole("button", { name: "Back to Library" }).click();

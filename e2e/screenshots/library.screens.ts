@@ -76,7 +76,7 @@ test("unreadable file", async ({ page }) => {
     createMediaFile("class-recording.wma", ["-f", "lavfi", "-i", "sine=d=30"]),
   );
   await page
-    .getByRole("heading", { name: "Couldn’t read this file" })
+    .getByRole("heading", { name: "Couldn't read this file" })
     .waitFor();
   await captureScreen(page, "library-unreadable");
 });
