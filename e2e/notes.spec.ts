@@ -124,6 +124,7 @@ test("a slot can be renamed, loaded, unloaded with Undo and deleted", async ({
   await writeMemo(page, 2, 3, "Not in the slot");
 
   await getRow(await openNoteSlots(page), "Showcase").click();
+  await getRow(page, "Load without saving").click();
   await expect(getCell(page, 2, 3)).toHaveAccessibleName("Bar 2, count 3");
   await getButton(page, "More").click();
   const menu = getSheet(page, "More");
@@ -135,6 +136,20 @@ test("a slot can be renamed, loaded, unloaded with Undo and deleted", async ({
   await getButton(sheet, "Delete").click();
   await getButton(page, "Delete note").click();
   await expect(getButton(sheet, "Slot 1, empty")).toBeVisible();
+});
+
+test("loading a shared note first offers to save the user's own memos", async ({
+  page,
+}) => {
+  await openSample(page);
+  await writeMemo(page, 2, 3, "My own turn");
+  await importAndLoad(page, createSampleNoteFile(), 1);
+  await getRow(page, "Save to slot 2, then load").click();
+  await expect(getCell(page, 2, 3)).toHaveAccessibleName("Bar 2, count 3");
+
+  await page.reload();
+  await getRow(await openNoteSlots(page), "Version 2").click();
+  await expect(getCell(page, 2, 3)).toHaveAccessibleName(/My own turn/);
 });
 
 test("loading a note asks before it replaces the formation", async ({

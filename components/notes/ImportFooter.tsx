@@ -10,7 +10,7 @@ import { useFormatters } from "@/lib/i18n/formatters";
 import type { Song } from "@/lib/library/song";
 import { getGridAtom } from "@/lib/library/song-layout";
 import { importToSlotAtom } from "@/lib/notes/loaded-slot";
-import { fitNoteToSong } from "@/lib/notes/note-alignment";
+import { fitNoteToSong, type NoteShift } from "@/lib/notes/note-alignment";
 import type { Note, NoteLayout } from "@/lib/notes/note-file";
 import { noteImportAtom } from "@/lib/notes/note-import";
 import { getFreeSlotNumbers, getNoteSlotsAtom } from "@/lib/notes/note-slots";
@@ -65,7 +65,7 @@ export function ImportFooter({
           {t("notes.import.ownCopy")}
         </Text>
       ) : (
-        <OffsetBanner offsetMs={fitted.offsetMs} />
+        <ShiftBanner shift={fitted.shift} />
       )}
       {freeNumber ? (
         <Button
@@ -89,11 +89,14 @@ export function ImportFooter({
   );
 }
 
-function OffsetBanner({ offsetMs }: { offsetMs: number | null }): ReactNode {
+function ShiftBanner({ shift }: { shift: NoteShift | null }): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  if (offsetMs === null)
+  if (!shift)
     return <Banner tint="warning" message={t("notes.import.notAligned")} />;
+  const { offsetMs, isConfident } = shift;
+  if (!isConfident)
+    return <Banner tint="warning" message={t("notes.import.uncertainShift")} />;
   const seconds = formatNumber(Math.abs(offsetMs) / 1000, 2);
   return (
     <Banner

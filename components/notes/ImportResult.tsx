@@ -25,7 +25,7 @@ export function ImportResult({
   const title = useAtomValue(getSongAtom(songId))?.title;
   const isLocked = useAtomValue(getIsSongLockedAtom(songId));
   const { openPaywall } = usePlanGate();
-  const { requestLoad, formationPrompt } = useLoadSlot(songId, () =>
+  const { requestLoad, loadPrompt } = useLoadSlot(songId, () =>
     router.dismissTo({ pathname: "/song/[songId]", params: { songId } }),
   );
 
@@ -53,7 +53,7 @@ export function ImportResult({
         icon={icons.saveNote}
         tint="success"
       />
-      {formationPrompt}
+      {loadPrompt}
     </Screen>
   );
 }

@@ -38,7 +38,7 @@ export function NoteSlotsSheet({
   const canSave = useAtomValue(getGridAtom(songId)) !== null;
   const [expandedNumber, setExpandedNumber] = useState<number | null>(null);
   const [prompt, setPrompt] = useState<SlotPrompt | null>(null);
-  const { requestLoad, formationPrompt } = useLoadSlot(songId, onClose);
+  const { requestLoad, loadPrompt } = useLoadSlot(songId, onClose);
   const { exportSlot } = useNoteExport(songId);
   const pickNoteFile = usePickNoteFile();
   const freeNumbers = getFreeSlotNumbers(slots);
@@ -132,7 +132,7 @@ export function NoteSlotsSheet({
           onClose={() => setPrompt(null)}
         />
       )}
-      {formationPrompt}
+      {loadPrompt}
     </>
   );
 }

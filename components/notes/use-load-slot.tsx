@@ -1,10 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ListCard } from "@/components/ui/Card";
-import { ListRow } from "@/components/ui/ListRow";
-import { Sheet } from "@/components/ui/Sheet";
-import { Text } from "@/components/ui/Text";
 import { getLayoutAtom } from "@/lib/library/song-layout";
 import {
   hasFormationConflict,
@@ -12,28 +8,33 @@ import {
   type FormationChoice,
 } from "@/lib/notes/loaded-slot";
 import { readSlotNote, type NoteSlot } from "@/lib/notes/note-slots";
+import { hasUnsavedMemos } from "@/lib/notes/unsaved-memos";
 import { useNoteAction } from "@/lib/notes/use-note-action";
-import { icons } from "@/lib/theme/icons";
+
+import { FormationConflictSheet } from "./FormationConflictSheet";
+import { UnsavedMemosSheet } from "./UnsavedMemosSheet";
 
 type SlotIdentity = Pick<NoteSlot, "slotNumber" | "name">;
+type PendingLoad = { slot: SlotIdentity; conflict: "memos" | "formation" };
 
 type SlotLoader = {
-  /** Loads the slot, after asking if that would replace the song's formation. */
+  /** Loads the slot, after asking if that would replace unsaved memos or the song's formation. */
   requestLoad: (slot: SlotIdentity) => void;
-  /** The question, for the caller to render. */
-  formationPrompt: ReactNode;
+  /** The open question, for the caller to render. */
+  loadPrompt: ReactNode;
 };
 
 export function useLoadSlot(songId: string, onLoaded: () => void): SlotLoader {
   const { t } = useTranslation();
   const runAction = useNoteAction(songId);
-  const [pendingSlot, setPendingSlot] = useState<SlotIdentity | null>(null);
+  const [pendingLoad, setPendingLoad] = useState<PendingLoad | null>(null);
+  const closePrompt = (): void => setPendingLoad(null);
 
   function loadSlot(
     { slotNumber, name }: SlotIdentity,
     choice: FormationChoice,
   ): void {
-    setPendingSlot(null);
+    closePrompt();
     const isLoaded = runAction(
       (store) => store.set(loadSlotAtom, songId, slotNumber, choice),
       t("notes.slots.loadedToast", { name }),
@@ -41,40 +42,38 @@ export function useLoadSlot(songId: string, onLoaded: () => void): SlotLoader {
     if (isLoaded) onLoaded();
   }
 
-  function requestLoad(slot: SlotIdentity): void {
+  function loadAfterFormationCheck(slot: SlotIdentity): void {
     runAction((store) => {
       const note = readSlotNote(store, songId, slot.slotNumber);
       if (hasFormationConflict(store.get(getLayoutAtom(songId)), note))
-        setPendingSlot(slot);
+        setPendingLoad({ slot, conflict: "formation" });
       else loadSlot(slot, "keep");
     });
   }
 
-  const formationPrompt = pendingSlot && (
-    <Sheet
-      title={t("notes.formationPrompt.title")}
-      overline={pendingSlot.name}
-      onClose={() => setPendingSlot(null)}
-    >
-      <Text color="textSecondary">{t("notes.formationPrompt.body")}</Text>
-      <ListCard>
-        <ListRow
-          title={t("notes.formationPrompt.keep")}
-          subtitle={t("notes.formationPrompt.keepHint")}
-          icon={icons.check}
-          tint="teal"
-          onPress={() => loadSlot(pendingSlot, "keep")}
-        />
-        <ListRow
-          title={t("notes.formationPrompt.replace")}
-          subtitle={t("notes.formationPrompt.replaceHint")}
-          icon={icons.swap}
-          tint="amber"
-          onPress={() => loadSlot(pendingSlot, "replace")}
-        />
-      </ListCard>
-    </Sheet>
-  );
+  function requestLoad(slot: SlotIdentity): void {
+    runAction((store) => {
+      if (hasUnsavedMemos(store, songId))
+        setPendingLoad({ slot, conflict: "memos" });
+      else loadAfterFormationCheck(slot);
+    });
+  }
 
-  return { requestLoad, formationPrompt };
+  function renderPrompt({ slot, conflict }: PendingLoad): ReactNode {
+    const props = { slotName: slot.name, onClose: closePrompt };
+    return conflict === "memos" ? (
+      <UnsavedMemosSheet
+        {...props}
+        songId={songId}
+        onLoad={() => loadAfterFormationCheck(slot)}
+      />
+    ) : (
+      <FormationConflictSheet
+        {...props}
+        onChoose={(choice) => loadSlot(slot, choice)}
+      />
+    );
+  }
+
+  return { requestLoad, loadPrompt: pendingLoad && renderPrompt(pendingLoad) };
 }

@@ -42,7 +42,7 @@ test.each([
 ])("finds the offset of a copy with %s", (_name, offsetMs, extraMs) => {
   const copyGrid = shiftGrid(evenGrid, () => offsetMs);
   const fitted = fitToCopy(evenGrid, copyGrid, DURATION_MS + extraMs);
-  expect(fitted.offsetMs).toBe(offsetMs);
+  expect(fitted.shift).toEqual({ offsetMs, isConfident: true });
 });
 
 test("keeps the sender's correction of the count", () => {
@@ -58,14 +58,29 @@ test("keeps the sender's correction of the count", () => {
 test("finds the offset from tempo drift when lengths and phrases mislead", () => {
   const shifted = shiftGrid(driftingGrid, (index) => 12_345 + (index % 3) - 1);
   const copyGrid = { ...shifted, beatTimesMs: shifted.beatTimesMs.slice(5) };
-  const { offsetMs } = fitToCopy(driftingGrid, copyGrid, 99_000);
-  expect(Math.abs(offsetMs - 12_345)).toBeLessThanOrEqual(1);
+  const { shift } = fitToCopy(driftingGrid, copyGrid, 99_000);
+  expect(Math.abs(shift.offsetMs - 12_345)).toBeLessThanOrEqual(1);
+  expect(shift.isConfident).toBe(true);
 });
+
+test.each([
+  ["that no length predicts", 3250],
+  ["that puts its beats on the note's by chance", 3000],
+])(
+  "is not confident about a constant-tempo copy with both ends cut, by an offset %s",
+  (_name, cutMs) => {
+    const beatTimesMs = evenGrid.beatTimesMs
+      .slice(6, 110)
+      .map((ms) => ms - cutMs);
+    const copyGrid = { ...evenGrid, beatTimesMs, phraseStarts: [26, 58, 90] };
+    expect(fitToCopy(evenGrid, copyGrid, 53_000).shift.isConfident).toBe(false);
+  },
+);
 
 test("aligns a note that counts at double tempo", () => {
   const copyGrid = shiftGrid(evenGrid, () => 1700);
   const fitted = fitToCopy(doubleTempo(evenGrid), copyGrid, DURATION_MS + 1700);
-  expect(fitted.offsetMs).toBe(1700);
+  expect(fitted.shift.offsetMs).toBe(1700);
 });
 
 test("memos and keyframes follow their beats when the copy starts later in the music", () => {
@@ -81,7 +96,7 @@ test("memos and keyframes follow their beats when the copy starts later in the m
 
 test("does not shift a note onto a song with another tempo", () => {
   const fitted = fitToCopy(evenGrid, createGrid({ bpm: 137 }), DURATION_MS);
-  expect(fitted.offsetMs).toBeNull();
+  expect(fitted.shift).toBeNull();
   expect(fitted.layout.grid.beatTimesMs).toEqual(evenGrid.beatTimesMs);
 });
 

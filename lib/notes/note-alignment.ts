@@ -22,9 +22,26 @@ const PHRASE_WEIGHT = 0.5;
 const OFFSET_WEIGHT = 0.1;
 /** Above this tempo ratio, one grid counts the music at double tempo. */
 const DOUBLE_TEMPO_RATIO = 1.5;
+/** Tempo drift identifies an offset if every other one has a mean error that is this much higher. */
+const MIN_DRIFT_MARGIN_MS = BEAT_JITTER_MS / 2;
+const MAX_CONFIRMED_MISMATCH_RATIO = 0.5;
+
+export type NoteShift = {
+  /** How much later the music comes in the user's copy. */
+  offsetMs: number;
+  /** False if an offset of whole beats more or less may be the true one. */
+  isConfident: boolean;
+};
+
+const NO_SHIFT: NoteShift = { offsetMs: 0, isConfident: true };
 
 type Recording = { grid: Grid; durationMs: number };
 type Alignment = { offsetMs: number; meanErrorMs: number };
+type RankedAlignment = Alignment & {
+  cost: number;
+  /** Whether both the copies' lengths and their phrases agree with the offset. */
+  isConfirmed: boolean;
+};
 
 function getMean(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
@@ -99,40 +116,70 @@ function getMismatchRatio(
   return mismatches.length / timesMs.length;
 }
 
-/**
- * Returns how much later the music comes in `target`, or null if the beats do not correspond.
- * A drifting tempo identifies the offset by itself. A constant tempo fits once per beat, so the
- * copies' lengths and then their phrases decide.
- */
-function findOffsetMs(source: Recording, target: Recording): number | null {
-  if (source.grid.bpm > target.grid.bpm * DOUBLE_TEMPO_RATIO) {
-    const reverseOffsetMs = findOffsetMs(target, source);
-    return reverseOffsetMs && -reverseOffsetMs;
-  }
+function isIdentifiedByDrift(
+  best: Alignment,
+  alignments: Alignment[],
+): boolean {
+  return alignments.every(
+    ({ offsetMs, meanErrorMs }) =>
+      Math.abs(offsetMs - best.offsetMs) <= PREDICTION_TOLERANCE_MS ||
+      meanErrorMs - best.meanErrorMs >= MIN_DRIFT_MARGIN_MS,
+  );
+}
+
+/** Returns the alignments, the likeliest first. */
+function rankAlignments(
+  source: Recording,
+  target: Recording,
+): RankedAlignment[] {
   const predictedOffsetsMs = predictOffsetsMs(source, target);
   const sourcePhrasesMs = sampleEvenly(getPhraseStartTimesMs(source.grid));
   const targetPhrasesMs = getPhraseStartTimesMs(target.grid);
-  const getCost = ({ offsetMs, meanErrorMs }: Alignment): number =>
-    meanErrorMs / BEAT_JITTER_MS +
-    Math.min(
-      1,
-      ...predictedOffsetsMs.map(
-        (ms) => Math.abs(ms - offsetMs) / PREDICTION_TOLERANCE_MS,
-      ),
-    ) +
-    PHRASE_WEIGHT *
-      getMismatchRatio(sourcePhrasesMs, targetPhrasesMs, offsetMs) +
-    (OFFSET_WEIGHT * Math.abs(offsetMs)) / MAX_OFFSET_MS;
-  const candidates = findAlignments(source.grid, target.grid)
-    .map((alignment) => ({ ...alignment, cost: getCost(alignment) }))
+  return findAlignments(source.grid, target.grid)
+    .map(({ offsetMs, meanErrorMs }) => {
+      const lengthPenalty = Math.min(
+        1,
+        ...predictedOffsetsMs.map(
+          (ms) => Math.abs(ms - offsetMs) / PREDICTION_TOLERANCE_MS,
+        ),
+      );
+      const phrasePenalty = getMismatchRatio(
+        sourcePhrasesMs,
+        targetPhrasesMs,
+        offsetMs,
+      );
+      const cost =
+        meanErrorMs / BEAT_JITTER_MS +
+        lengthPenalty +
+        PHRASE_WEIGHT * phrasePenalty +
+        (OFFSET_WEIGHT * Math.abs(offsetMs)) / MAX_OFFSET_MS;
+      const isConfirmed =
+        lengthPenalty < 1 && phrasePenalty <= MAX_CONFIRMED_MISMATCH_RATIO;
+      return { offsetMs, meanErrorMs, cost, isConfirmed };
+    })
     .sort((a, b) => a.cost - b.cost);
-  return candidates[0]?.offsetMs ?? null;
+}
+
+/**
+ * Returns the shift from `source` to `target`, or null if the beats do not correspond.
+ * A drifting tempo identifies the offset by itself. A constant tempo fits once per beat, so the
+ * copies' lengths and then their phrases decide.
+ */
+function findShift(source: Recording, target: Recording): NoteShift | null {
+  if (source.grid.bpm > target.grid.bpm * DOUBLE_TEMPO_RATIO) {
+    const reverse = findShift(target, source);
+    return reverse && { ...reverse, offsetMs: -reverse.offsetMs };
+  }
+  const [best, ...others] = rankAlignments(source, target);
+  if (!best) return null;
+  const isConfident = best.isConfirmed || isIdentifiedByDrift(best, others);
+  return { offsetMs: best.offsetMs, isConfident };
 }
 
 type FittedNote = {
   layout: NoteLayout;
   /** The applied shift, or null if the note's beats do not correspond to the song's. */
-  offsetMs: number | null;
+  shift: NoteShift | null;
 };
 
 /**
@@ -150,18 +197,19 @@ export function fitNoteToSong(
   // A video link's duration is 0 until its player has loaded.
   const durationMs = song.durationMs || Infinity;
   if (isSameCopy && getLastBeatMs(grid) <= durationMs) {
-    return { layout, offsetMs: 0 };
+    return { layout, shift: NO_SHIFT };
   }
-  const offsetMs = isSameCopy
-    ? 0
-    : songGrid && findOffsetMs(note, { grid: songGrid, durationMs });
-  const shiftedGrid = shiftBeatTimes(grid, offsetMs ?? 0, durationMs);
+  const shift = isSameCopy
+    ? NO_SHIFT
+    : songGrid && findShift(note, { grid: songGrid, durationMs });
+  const offsetMs = shift?.offsetMs ?? 0;
+  const shiftedGrid = shiftBeatTimes(grid, offsetMs, durationMs);
   if (shiftedGrid === grid) return null;
   // Memos and keyframes move with their beats, including beats that fall outside the song.
-  const beatTimesMs = grid.beatTimesMs.map((ms) => ms + (offsetMs ?? 0));
+  const beatTimesMs = grid.beatTimesMs.map((ms) => ms + offsetMs);
   try {
     const shiftedLayout = { ...layout, grid: { ...grid, beatTimesMs } };
-    return { layout: replaceGrid(shiftedLayout, shiftedGrid), offsetMs };
+    return { layout: replaceGrid(shiftedLayout, shiftedGrid), shift };
   } catch (error) {
     if (error instanceof GridCapacityError) return null;
     throw error;

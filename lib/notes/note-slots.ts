@@ -51,7 +51,7 @@ const slotLayoutAtomGetters = SLOT_NUMBERS.map((slotNumber) =>
   ),
 );
 
-function getSlotLayoutAtom(
+export function getSlotLayoutAtom(
   songId: string,
   slotNumber: number,
 ): RecordAtom<NoteLayout | null> {
