@@ -3,6 +3,7 @@ import { createGrid } from "@/test-support/create-grid";
 import { createUser, seedSession } from "./support/account";
 import { waitForPlayer } from "./support/library";
 import {
+  closeSheet,
   createSampleNoteFile,
   getRow,
   pickNoteFile,
@@ -73,6 +74,27 @@ test("re-taps one stretch as one undoable edit", async ({ page }) => {
   await expect
     .poll(() => readSongRecord(page, songId, "grid"))
     .toEqual(savedGrid);
+});
+
+test("asks before it discards taps, and can redo a first grid that was undone", async ({
+  page,
+}) => {
+  await pasteVideoLink(page, createVideoId());
+  await getButton(page, "Tap the tempo myself").click();
+  await playVideo(page);
+  await tapAlong(page, { bpm: 190, tapCount: 4 });
+  await getButton(page, "Back").click();
+  await expect(page.getByText("Your taps have not been saved")).toBeVisible();
+  await getButton(page, "Cancel").click();
+  await getButton(page, "Use 190 BPM").click();
+  await expect(page.getByText("Salsa", { exact: true })).toBeVisible();
+
+  await getButton(page, "More").click();
+  await getButton(page.getByRole("dialog"), "Undo").click();
+  await closeSheet(page.getByRole("dialog"));
+  await expect(getButton(page, "Tap pad")).toBeVisible();
+  await getButton(page, "Redo").click();
+  await expect(page.getByTestId("count-card")).toBeVisible();
 });
 
 test("freezes the count while the video buffers", async ({ page }) => {

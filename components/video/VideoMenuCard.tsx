@@ -14,7 +14,7 @@ export function VideoMenuCard({ song }: { song: Song }): ReactNode {
   const { t } = useTranslation();
   const setSheet = useSetAtom(playerSheetAtom);
   const setMode = useSetAtom(playerModeAtom);
-  if (!isVideoSong(song)) return null;
+  if (!isVideoSong(song) || !song.gridSummary) return null;
   const videoId = song.media.type === "videoLink" && song.media.videoId;
   return (
     <ListCard>

@@ -1,4 +1,5 @@
 import { callApi, createUser, seedSession } from "../support/account";
+import { getSheet } from "../support/notes";
 import { getButton } from "../support/player";
 import { test } from "../support/test";
 import {
@@ -37,6 +38,22 @@ test("add video", async ({ page, context }) => {
   await captureScreen(page, "video-tap-tempo");
 });
 
+test.describe("tutorials", () => {
+  test.use({ records: { "seen-tutorials": ["library"] } });
+
+  test("add video and tap tempo", async ({ page }) => {
+    await openAddVideo(page);
+    await captureScreen(page, "video-tutorial-add");
+    await getButton(page, "Skip").click();
+    await getLinkField(page).fill(createVideoId());
+    await getButton(page, "Tap the tempo myself").click();
+    await getButton(page, "Next").waitFor();
+    await captureScreen(page, "video-tutorial-pad");
+    await getButton(page, "Next").click();
+    await captureScreen(page, "video-tutorial-along");
+  });
+});
+
 test("community grids", async ({ page }) => {
   const videoId = createVideoId();
   const user = await createUser();
@@ -68,5 +85,12 @@ test("community grids", async ({ page }) => {
   await captureScreen(page, "video-tap-along");
   await getButton(page, "Save grid").click();
   await chooseFromPlayerMenu(page, "Share grid");
+  await page.getByText("Grid saved").waitFor({ state: "hidden" });
   await captureScreen(page, "video-share");
+  await getButton(getSheet(page, "Share grid"), "Share grid").click();
+  await getButton(page, "I agree").click();
+  await page.getByText("Grid shared").waitFor();
+  await chooseFromPlayerMenu(page, "Share grid");
+  await page.getByText("Grid shared").waitFor({ state: "hidden" });
+  await captureScreen(page, "video-share-update");
 });

@@ -5,6 +5,8 @@ export const SITE_ORIGIN = "https://www.youtube.com";
 /** The API has no time event. Polling fast catches each of its updates while it is fresh. */
 const POLL_INTERVAL_MS = 20;
 const MIN_STATUS_INTERVAL_MS = 100;
+/** A live stream's duration grows with every update. */
+const MIN_DURATION_STEP_MS = 1000;
 /** The API is silent when it rounds a requested rate to the current one. */
 const RATE_TIMEOUT_MS = 200;
 
@@ -47,7 +49,7 @@ function postStatus() {
 
 function postMetadata() {
   const durationMs = Math.round(player.getDuration() * 1000);
-  if (!durationMs || isProbing || durationMs === reportedDurationMs) return;
+  if (isProbing || durationMs < reportedDurationMs + ${MIN_DURATION_STEP_MS}) return;
   reportedDurationMs = durationMs;
   // getVideoData is not in the API's reference, so the app works without a title.
   const videoData = player.getVideoData && player.getVideoData();

@@ -8,7 +8,7 @@ const rateSchema = z.number().positive().max(4);
 const timeMsSchema = z.int().nonnegative();
 
 const pageMessageSchema = z.discriminatedUnion("type", [
-  /** Sent once the video's duration is known, and again whenever it changes. */
+  /** Sent once the video's duration is known, and again when it has grown. */
   z.object({
     type: z.literal("metadata"),
     title: z.string(),

@@ -12,7 +12,7 @@ import { memoizeByKey } from "@/lib/storage/record-atom";
 
 import type { VideoMetadata } from "./embedded-player";
 
-/** The server's limit for a shared grid. It also keeps live streams out. */
+/** The server's limit for a shared grid. */
 export const MAX_VIDEO_DURATION_HOURS = 3;
 /** The middle of the range in which the two styles' tempos overlap. */
 const MIN_SALSA_BPM = 155;

@@ -6,6 +6,11 @@ import { useTranslation } from "react-i18next";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { IconButton } from "@/components/ui/IconButton";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import {
+  getLayoutHistoryAtom,
+  redoLayoutEditAtom,
+} from "@/lib/library/layout-history";
+import type { Song } from "@/lib/library/song";
 import { getSongAtom } from "@/lib/library/song-store";
 import { playerModeAtom } from "@/lib/playback/player-ui";
 import { usePlayback } from "@/lib/playback/use-playback";
@@ -38,7 +43,6 @@ export function TapHeader(): ReactNode {
   useBackButton(() => setIsConfirming(true), useIsFocused() && hasUnsavedTaps);
 
   if (!song) return null;
-  const videoId = song.media.type === "videoLink" && song.media.videoId;
   return (
     <>
       <ScreenHeader
@@ -48,13 +52,7 @@ export function TapHeader(): ReactNode {
         onBack={hasUnsavedTaps ? () => setIsConfirming(true) : exitTapMode}
         tutorial={TAP_TUTORIAL}
         actions={
-          videoId && !hasGrid && !hasUnsavedTaps ? (
-            <IconButton
-              label={t("video.grids.title")}
-              icon={icons.crew}
-              onPress={() => openAddVideo({ videoId, purpose: "grids" })}
-            />
-          ) : undefined
+          !hasGrid && !hasUnsavedTaps && <GridSourceButtons song={song} />
         }
       />
       {isConfirming && (
@@ -65,6 +63,33 @@ export function TapHeader(): ReactNode {
           isDestructive
           onConfirm={exitTapMode}
           onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** The other ways to get a grid. A song without one has no menu, which is where Redo normally is. */
+function GridSourceButtons({ song: { id, media } }: { song: Song }): ReactNode {
+  const { t } = useTranslation();
+  const store = useStore();
+  const { future } = useAtomValue(getLayoutHistoryAtom(id));
+  return (
+    <>
+      {future.length > 0 && (
+        <IconButton
+          label={t("common.redo")}
+          icon={icons.redo}
+          onPress={() => store.set(redoLayoutEditAtom, id)}
+        />
+      )}
+      {media.type === "videoLink" && (
+        <IconButton
+          label={t("video.grids.title")}
+          icon={icons.crew}
+          onPress={() =>
+            openAddVideo({ videoId: media.videoId, purpose: "grids" })
+          }
         />
       )}
     </>
