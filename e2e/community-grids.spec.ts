@@ -114,15 +114,15 @@ test("updates the author's grid, and withdraws it", async ({ page }) => {
   await getButton(page, "Done").click();
 
   await chooseFromPlayerMenu(page, "Share grid");
-  await getButton(page, "Update my shared grid").click();
+  await getButton(page, "Update my grid").click();
   await expect(page.getByText("Grid shared")).toBeVisible();
   expect(await listGrids(videoId, author)).toMatchObject([
     { id: grid.id, bpm: 130 },
   ]);
 
   await chooseFromPlayerMenu(page, "Share grid");
-  await getButton(page, "Withdraw my grid").click();
-  await getButton(page, "Withdraw").click();
+  await getButton(getSheet(page, "Share grid"), "Withdraw").click();
+  await getButton(getSheet(page, "Withdraw your grid?"), "Withdraw").click();
   await expect(page.getByText("Grid withdrawn")).toBeVisible();
   expect(await listGrids(videoId, author)).toEqual([]);
 });
@@ -144,4 +144,17 @@ test("switches a song to another community grid, and keeps its memos", async ({
   expect(await readSongRecord(page, songId, "memos")).toEqual([
     { beatIndex: 10, text: "Hammerlock" },
   ]);
+});
+
+test("returns to the Share grid sheet after sign-in", async ({ page }) => {
+  await pasteVideoLink(page, createVideoId());
+  await getButton(page, "Tap the tempo myself").click();
+  await playVideo(page);
+  await tapAlong(page, { bpm: 126, tapCount: 4 });
+  await getButton(page, "Use 126 BPM").click();
+  await chooseFromPlayerMenu(page, "Share grid");
+  await getButton(page, "Sign in to share").click();
+  await signIn(page, createIdentity());
+  const sheet = getSheet(page, "Share grid");
+  await expect(getButton(sheet, "Share grid")).toBeEnabled();
 });

@@ -3,22 +3,19 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { RulesSheet } from "@/components/moderation/RulesSheet";
-import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
 import { accountAtom } from "@/lib/account/account";
-import { useRequireAccount } from "@/lib/account/use-require-account";
 import { useIsOnline } from "@/lib/api/connectivity";
 import type { Grid } from "@/lib/grid/grid";
 import type { Song } from "@/lib/library/song";
 import { getGridAtom } from "@/lib/library/song-layout";
 import { getSongAtom } from "@/lib/library/song-store";
-import { playerSheetAtom } from "@/lib/playback/player-ui";
 import { usePlayback } from "@/lib/playback/use-playback";
-import { icons } from "@/lib/theme/icons";
 import { toastAtom } from "@/lib/ui/toast";
 import { useCommunityGrids, useShareGrid } from "@/lib/video/grid-queries";
 import { getCreditedHandleAtom } from "@/lib/video/video-songs";
 
+import { ShareButtons } from "./ShareButtons";
 import { ShareGridSummary } from "./ShareGridSummary";
 import { ShareNotice } from "./ShareNotice";
 import { WithdrawSheet } from "./WithdrawSheet";
@@ -50,17 +47,11 @@ function ShareForm({
   const store = useStore();
   const account = useAtomValue(accountAtom);
   const creditedHandle = useAtomValue(getCreditedHandleAtom(song.id));
-  const requireAccount = useRequireAccount();
   const isOnline = useIsOnline();
   const ownGrid = useCommunityGrids(videoId).data?.find(({ isOwn }) => isOwn);
   const { mutate, isPending, error } = useShareGrid(videoId, grid);
   const [isShowingRules, setIsShowingRules] = useState(false);
   const [withdrawnGridId, setWithdrawnGridId] = useState<string | null>(null);
-
-  function signIn(): void {
-    onClose();
-    requireAccount(() => store.set(playerSheetAtom, { type: "shareGrid" }));
-  }
 
   function shareGrid(): void {
     setIsShowingRules(false);
@@ -82,29 +73,23 @@ function ShareForm({
 
   const otherHandle =
     creditedHandle === account?.handle ? null : creditedHandle;
-  const footer = account?.handle ? (
-    <Button
-      label={t(ownGrid ? "video.share.update" : "video.share.title")}
-      icon={icons.share}
-      isLoading={isPending}
-      disabled={!isOnline || otherHandle !== null}
-      onPress={
-        account.hasAcceptedRules ? shareGrid : () => setIsShowingRules(true)
-      }
-    />
-  ) : (
-    <Button
-      label={t("video.share.signIn")}
-      icon={icons.signIn}
-      onPress={signIn}
-    />
-  );
-
   return (
     <Sheet
       title={t("video.share.title")}
       overline={song.title}
-      footer={footer}
+      footer={
+        <ShareButtons
+          isDisabled={!isOnline || otherHandle !== null}
+          isLoading={isPending}
+          onShare={
+            account?.hasAcceptedRules
+              ? shareGrid
+              : () => setIsShowingRules(true)
+          }
+          onWithdraw={ownGrid && (() => setWithdrawnGridId(ownGrid.id))}
+          onClose={onClose}
+        />
+      }
       onClose={onClose}
     >
       <ShareNotice
@@ -112,14 +97,6 @@ function ShareForm({
         otherHandle={otherHandle}
         ownUseCount={ownGrid?.useCount}
       />
-      {ownGrid && (
-        <Button
-          label={t("video.withdraw.action")}
-          variant="dangerText"
-          isSmall
-          onPress={() => setWithdrawnGridId(ownGrid.id)}
-        />
-      )}
       <ShareGridSummary grid={grid} />
     </Sheet>
   );
