@@ -14,6 +14,8 @@ from dev.mail_outbox import MailOutbox
 from dev.settings import create_settings
 from tests.support.users import create_signed_in_user
 
+pytest_plugins = ["tests.support.crew_fixtures"]
+
 
 @pytest.fixture(scope="session")
 def database_url():
@@ -53,9 +55,17 @@ def services(settings, mail_outbox, tmp_path):
     return create_dev_services(settings, mail_outbox, tmp_path / "objects")
 
 
+@pytest.fixture(scope="session")
+def app(database_url, tmp_path_factory):
+    """Shared, because FastAPI takes longer to prepare an app's routes than most tests run."""
+    directory = tmp_path_factory.mktemp("objects")
+    return create_app(create_dev_services(create_settings(database_url), MailOutbox(), directory))
+
+
 @pytest.fixture
-def client(services, database):
-    with TestClient(create_app(services)) as client:
+def client(app, services, database):
+    app.state.services = services
+    with TestClient(app) as client:
         yield client
 
 

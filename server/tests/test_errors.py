@@ -5,9 +5,16 @@ import pytest
 from conteo.accounts.models import User
 from conteo.dependencies import DatabaseSession
 from conteo.logs import redact_exception
+from conteo.main import create_app
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 OVERSIZED_BYTES = 3 * 1024 * 1024 + 1
+
+
+@pytest.fixture
+def app(services):
+    """Not the shared app, because tests here add routes."""
+    return create_app(services)
 
 
 @pytest.mark.parametrize(

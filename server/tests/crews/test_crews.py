@@ -4,6 +4,7 @@ import pytest
 
 from conteo.crews import membership
 from conteo.crews.crew_routes import INVITE_GUESS_LIMIT
+from conteo.crews.invite_codes import INVITE_CODE_ALPHABET
 from tests.support.concurrency import run_concurrently
 from tests.support.crews import create_crew, get_error_code, read_json, send_join, suspend_user
 
@@ -20,8 +21,12 @@ def test_creator_owns_new_crew(crew, owner, settings):
     }
 
 
-def test_invite_code_has_no_lookalike_characters(crew):
-    assert re.fullmatch(r"[2-9A-HJKMNP-Z]{8}", crew.invite_code)
+def test_invite_code_has_eight_characters_of_the_alphabet(crew):
+    assert re.fullmatch(f"[{INVITE_CODE_ALPHABET}]{{8}}", crew.invite_code)
+
+
+def test_invite_code_alphabet_has_no_lookalike_characters():
+    assert set(INVITE_CODE_ALPHABET).isdisjoint("0O1IL")
 
 
 @pytest.mark.parametrize(
