@@ -48,6 +48,37 @@ test("a member adds, shares, edits and deletes an event", async ({ page }) => {
   await expect(page.getByText("Nothing planned")).toBeVisible();
 });
 
+test("saving again after a lost response adds the event once", async ({
+  page,
+}) => {
+  const { crew, users } = await createCrew(1);
+  await openCrewTab(page, users[0]);
+  await openSection(page, "Calendar");
+  await getButton(page, "Add event").click();
+  await page.getByRole("textbox", { name: "Title" }).fill("Rehearsal");
+  await page.route(
+    "**/events",
+    async (route) => {
+      const response = await route.fetch();
+      await route.fulfill({
+        response,
+        status: 500,
+        json: { errorCode: "internal_error" },
+      });
+    },
+    { times: 1 },
+  );
+  await getButton(page, "Save").click();
+  await expect(page.getByRole("dialog").getByRole("alert")).toBeVisible();
+  await getButton(page, "Save").click();
+  await expect(page.getByRole("dialog")).toBeHidden();
+
+  const events = await callApi("GET", `/crews/${crew.id}/events`, {
+    token: users[0].token,
+  });
+  expect(events).toHaveLength(1);
+});
+
 test("another member's event arrives on the board, in the viewer's time zone", async ({
   page,
 }) => {

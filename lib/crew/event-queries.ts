@@ -8,6 +8,8 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { startOfMonth } from "date-fns/startOfMonth";
+import { randomUUID } from "expo-crypto";
+import { useState } from "react";
 
 import type { Schemas } from "@/lib/api/api-types";
 import { getData } from "@/lib/api/client";
@@ -59,6 +61,8 @@ export function useSaveEvent(
 ): UseMutationResult<CrewEvent, Error, Schemas["EventRequest"]> {
   const api = useApi();
   const queryClient = useQueryClient();
+  // One idempotency key per form, so that saving again after a lost response adds no second event.
+  const [clientId] = useState(() => randomUUID());
   return useMutation({
     mutationFn: (body) =>
       getData(
@@ -69,7 +73,7 @@ export function useSaveEvent(
             })
           : api.POST("/crews/{crewId}/events", {
               params: { path: { crewId } },
-              body,
+              body: { ...body, clientId },
             }),
       ),
     onSuccess: () => refreshEvents(queryClient, crewId),

@@ -40,8 +40,18 @@ def normalize_line(value: object) -> object:
     return " ".join(text.split()) if isinstance(text, str) else text
 
 
+def sanitize_line(value: object) -> object:
+    if isinstance(value, str):
+        value = CONTROL_OR_SURROGATE.sub(" ", value)
+    return normalize_line(value)
+
+
 Text = Annotated[str, BeforeValidator(normalize_text)]
 """Trimmed NFC text. Add limits with `Annotated[Text, Field(max_length=...)]`."""
 
 Line = Annotated[str, BeforeValidator(normalize_line)]
 """`Text` in which each run of whitespace, line breaks included, becomes one space."""
+
+
+SanitizedLine = Annotated[str, BeforeValidator(sanitize_line)]
+"""A `Line` that comes from a file, not a form: refused characters become spaces."""

@@ -6,6 +6,7 @@ from typing import Annotated, Any
 from uuid import UUID
 
 from fastapi import APIRouter, Depends, Path, Query, Response
+from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 
 from conteo.clock import get_now
@@ -16,6 +17,7 @@ from conteo.crews.models import CalendarEvent
 from conteo.crews.schemas import (
     EARLIEST_EVENT_TIME,
     LATEST_EVENT_TIME,
+    EventCreationRequest,
     EventRequest,
     EventResponse,
     EventTime,
@@ -86,7 +88,7 @@ async def list_events(
 
 @router.post("", status_code=HTTPStatus.CREATED)
 async def create_event(
-    request: EventRequest,
+    request: EventCreationRequest,
     crew: MemberCrew,
     user: ActiveUser,
     session: DatabaseSession,
@@ -95,8 +97,13 @@ async def create_event(
 ) -> EventResponse:
     columns = create_event_columns(settings, request)
     await rate_limiter.consume(EVENT_CREATION_LIMIT, user.id)
-    event = CalendarEvent(crew_id=crew.id, creator_id=user.id, **columns)
-    session.add(event)
+    result = await session.exec(
+        insert(CalendarEvent)
+        .values(CalendarEvent(crew_id=crew.id, creator_id=user.id, **columns).model_dump())
+        .on_conflict_do_update(index_elements=["crew_id", "creator_id", "client_id"], set_=columns)
+        .returning(CalendarEvent)
+    )
+    event = result.scalar_one()
     await publish_notification(session, EventCreated(crew_id=crew.id, event_id=event.id))
     return EventResponse.model_validate(event)
 

@@ -90,11 +90,15 @@ class Post(SQLModel, table=True):
 
 class CalendarEvent(SQLModel, table=True):
     __tablename__ = "calendar_events"
-    __table_args__ = (Index("ix_calendar_events_agenda", "crew_id", "starts_at"),)
+    __table_args__ = (
+        Index("ix_calendar_events_agenda", "crew_id", "starts_at"),
+        UniqueConstraint("crew_id", "creator_id", "client_id"),
+    )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     crew_id: UUID = Field(foreign_key="crews.id", ondelete="CASCADE")
     creator_id: UUID | None = Field(foreign_key="users.id", ondelete="SET NULL", index=True)
+    client_id: UUID | None = None
     title: str
     starts_at: datetime
     place: str | None

@@ -8,7 +8,7 @@ from uuid import UUID
 from pydantic import AfterValidator, AwareDatetime, Field, model_validator
 
 from conteo.crews.notes import DanceStyle
-from conteo.schemas import ApiModel, Line, Text
+from conteo.schemas import ApiModel, Line, SanitizedLine, Text
 
 MAX_CREW_NAME_LENGTH = 40
 MAX_POST_LENGTH = 2000
@@ -87,7 +87,7 @@ class PostRequest(ApiModel):
     )
     body: Annotated[Text, Field(max_length=MAX_POST_LENGTH)]
     thread_key: ThreadKey | None = Field(default=None, description="Null for the board.")
-    thread_title: Annotated[Line, Field(max_length=MAX_THREAD_TITLE_LENGTH)] | None = None
+    thread_title: Annotated[SanitizedLine, Field(max_length=MAX_THREAD_TITLE_LENGTH)] | None = None
     attachment_id: UUID | None = None
 
     @model_validator(mode="after")
@@ -128,6 +128,12 @@ class EventRequest(ApiModel):
     title: Annotated[Line, Field(min_length=1, max_length=MAX_EVENT_TITLE_LENGTH)]
     starts_at: EventTime
     place: Annotated[Line, Field(max_length=MAX_EVENT_PLACE_LENGTH)] | None = None
+
+
+class EventCreationRequest(EventRequest):
+    client_id: UUID | None = Field(
+        default=None, description="An idempotency key: a retry updates the first event."
+    )
 
 
 class EventResponse(ApiModel):

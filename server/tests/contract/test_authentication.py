@@ -6,7 +6,6 @@ from tests.support.crews import ADMIN_HEADERS
 
 PUBLIC_OPERATIONS = {
     "GET /health",
-    "GET /operator",
     "POST /auth/code",
     "POST /auth/verify",
     "POST /auth/passkey/options",

@@ -1,5 +1,8 @@
+from uuid import uuid4
+
 import pytest
 
+from tests.support.concurrency import run_concurrently
 from tests.support.crews import EVENT, get_error_code
 
 
@@ -27,6 +30,26 @@ def test_list_is_ordered_and_limited_to_range(crew, owner):
 )
 def test_create_rejects_bad_event(crew, owner, fields, expected_code):
     assert get_error_code(crew.send(owner, "POST", "/events", json=EVENT | fields)) == expected_code
+
+
+def test_simultaneous_retries_create_one_event(crew, owner):
+    client_id = str(uuid4())
+    events = run_concurrently(lambda _: crew.create_event(owner, clientId=client_id), range(5))
+    assert crew.read(owner, "/events") * 5 == events
+
+
+def test_retry_with_corrected_fields_updates_the_event(crew, owner):
+    client_id = str(uuid4())
+    event = crew.create_event(owner, clientId=client_id)
+    crew.create_event(owner, clientId=client_id, title="Full run")
+    assert crew.read(owner, "/events") == [event | {"title": "Full run"}]
+
+
+def test_client_id_is_scoped_to_creator(crew, owner, member):
+    client_id = str(uuid4())
+    for creator in (owner, member):
+        crew.create_event(creator, clientId=client_id)
+    assert len(crew.read(owner, "/events")) == 2
 
 
 @pytest.mark.parametrize("editor", ["member", "owner"])
