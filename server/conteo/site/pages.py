@@ -40,7 +40,6 @@ templates = Environment(
     trim_blocks=True,
     lstrip_blocks=True,
 )
-templates.globals["figure_names"] = {path.stem for path in STATIC_DIRECTORY.glob("guide/*.png")}
 
 
 def render_page(

@@ -21,12 +21,10 @@
 </div>
 {% endmacro %}
 
-{# Shows static/guide/<name>.png, a 390 x 844 screenshot, when that file exists. #}
+{# Shows static/guide/<name>.png, a 390 x 844 screenshot. #}
 {% macro screenshot(name, description) %}
-{% if name in figure_names %}
 <figure>
   <img src="/static/guide/{{ name }}.png" alt="{{ description }}" width="390" height="844" loading="lazy">
   <figcaption aria-hidden="true">{{ description }}</figcaption>
 </figure>
-{% endif %}
 {% endmacro %}

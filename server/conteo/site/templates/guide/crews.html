@@ -7,7 +7,7 @@
   <li>Keep talk about one song in its thread, and put the next rehearsal in the
     <b>Calendar</b>. Everyone sees it in their own time zone.</li>
 </ol>
-{{ screenshot("crew", "A crew's board, with a shared note") }}
+{{ screenshot("crew-board", "A crew's board, with a shared note") }}
 <p>Offline, you can still read saved posts. If someone breaks the
   <a href="/rules">community rules</a>, choose <b>Report</b> or <b>Block</b> in the menu of their
   post.</p>

@@ -9,7 +9,7 @@
   <li>Turn on the <b>Speed ramp</b> from 0.7× to 1×. Each pass is 0.05× faster. Put the phone down
     and dance.</li>
 </ol>
-{{ screenshot("practice", "The Practice sheet: click, step pattern, count-in and speed ramp") }}
+{{ screenshot("practice-top", "The Practice sheet: click, step pattern, count-in and speed ramp") }}
 <h3>Without looking at the phone</h3>
 <ul>
   <li>The <b>Count click</b> plays over audio files, with its own sounds for 1 and 5.</li>
@@ -18,6 +18,6 @@
   <li>The <b>Full-screen count</b> can be read across a studio, and <b>Vibrate on the 1</b> lets you
     feel it.</li>
 </ul>
-{{ screenshot("fullscreen", "The full-screen count") }}
+{{ screenshot("player-fullscreen", "The full-screen count") }}
 <p class="tip">Wireless headphones play late, so the count looks early. Set <b>Headphone delay</b> in
   Practice rather than moving the grid.</p>

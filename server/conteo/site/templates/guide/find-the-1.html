@@ -8,7 +8,7 @@
     grid.</li>
   <li>Count out loud for a few rows, then look away and try to land on the 1 yourself.</li>
 </ol>
-{{ screenshot("library", "The Library, with each song's phrases as a coloured strip") }}
+{{ screenshot("library-filled", "The Library, with each song's phrases as a coloured strip") }}
 <h3>Read the grid</h3>
 <p>Each row is one 8-count, called a bar. Counts 4 and 8 are round: that is the tap in bachata and
   the pause in salsa. Each colour is a phrase, where the music moves into something new.</p>
@@ -19,6 +19,6 @@
   <figcaption>A short row is not a mistake. The band played four extra beats, and the count starts
     again with the new phrase.</figcaption>
 </figure>
-{{ screenshot("player", "The Player: the waveform, the big count and the grid") }}
+{{ screenshot("player-playing", "The Player: the waveform, the big count and the grid") }}
 <p class="tip">Two beats before a new phrase, the count card takes its colour, so you can prepare
   your next move. Change <b>Warning beats</b> in <b>Settings</b> to get 1 to 4.</p>

@@ -14,7 +14,7 @@
   {{ bar(current_count=1, first_count=7) }}
   <figcaption>…and after Count from here, the whole song follows you.</figcaption>
 </figure>
-{{ screenshot("cell-menu", "Holding a cell opens its menu") }}
+{{ screenshot("notes-cell-menu", "Holding a cell opens its menu") }}
 <h3>Match the fix to what you hear</h3>
 <ul>
   <li><b>Right at first, wrong after a break:</b> hold the first cell of the new section and choose
@@ -24,5 +24,5 @@
   <li><b>Too fast or too slow:</b> try <b>Half tempo</b> or <b>Double tempo</b>, type the BPM, or tap
     4 to 8 beats starting on a 1. Then <b>Fit to the music</b> follows the band near that tempo.</li>
 </ul>
-{{ screenshot("tempo", "The Tempo sheet") }}
+{{ screenshot("notes-tempo", "The Tempo sheet") }}
 <p class="tip">None of these uses an analysis. Only <b>Re-analyse song</b> does.</p>

@@ -7,7 +7,7 @@
     formation, and each song has ten: one for class, one for the show.</li>
   <li>Choose <b>Export</b> on a slot and send the file by chat or mail. It holds no audio.</li>
 </ol>
-{{ screenshot("note-slots", "A song's note slots") }}
+{{ screenshot("notes-slots", "A song's note slots") }}
 <h3>Open a note you were sent</h3>
 <ol>
   <li>Open the <code>.dancenote</code> file with Conteo, or tap <b>+</b> in the Library and choose

@@ -8,6 +8,6 @@
   <li>If the count drifts later on, tap through that stretch too. A missed tap does no harm.</li>
   <li>When it is right, choose <b>Share grid</b> to help the next dancer. Your memos stay private.</li>
 </ol>
-{{ screenshot("add-video", "A pasted link, with the grids other dancers have shared") }}
+{{ screenshot("video-grids", "A pasted link, with the grids other dancers have shared") }}
 <p class="tip">Tapping never uses an analysis. A linked video needs a connection; a video you filmed
   in class is added with <b>Pick a file</b>, works offline and can be mirrored.</p>
