@@ -9,7 +9,7 @@ from contextlib import aclosing
 import uvicorn
 from sqlmodel import select
 
-from conteo.accounts.deletion import delete_user
+from conteo.accounts.deletion import commit_user_deletion
 from conteo.accounts.models import User
 from conteo.auth.schemas import normalize_email
 from conteo.config import ProductionSettings
@@ -52,7 +52,7 @@ async def delete_account(services: Services, email: str) -> None:
         user = (await session.exec(select(User).where(User.email == email))).first()
         if user is None:
             sys.exit(f"No account has the address {email}.")
-        await delete_user(session, services, user)
+        await commit_user_deletion(session, services.object_store, user)
     print(f"Deleted the account of {email}.")
 
 

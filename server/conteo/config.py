@@ -1,9 +1,12 @@
 """Settings, read from environment variables. docs/deployment.md describes each one."""
 
+import json
 import re
+from pathlib import Path
 from typing import Annotated, Literal, TypeVar
 from urllib.parse import urlsplit
 
+from cryptography import x509
 from pydantic import AfterValidator, BeforeValidator, EmailStr, Field, FilePath, SecretStr
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
@@ -32,6 +35,22 @@ def validate_database_url(url: SecretStr) -> SecretStr:
     if not url.get_secret_value().startswith("postgres"):
         raise ValueError("must be a postgresql:// URL")
     return url
+
+
+def validate_certificate_file(path: Path) -> Path:
+    try:
+        x509.load_der_x509_certificate(path.read_bytes())
+    except ValueError as error:
+        raise ValueError("must be a DER-encoded certificate") from error
+    return path
+
+
+def validate_service_account_file(path: Path) -> Path:
+    try:
+        json.loads(path.read_bytes())["private_key"]
+    except (ValueError, KeyError, TypeError) as error:
+        raise ValueError("must be the JSON key of a service account") from error
+    return path
 
 
 Item = TypeVar("Item")
@@ -95,9 +114,9 @@ class S3Settings(EnvironmentSettings):
 
 
 class StoreSettings(EnvironmentSettings):
-    apple_root_certificate_file: FilePath
+    apple_root_certificate_file: Annotated[FilePath, AfterValidator(validate_certificate_file)]
     apple_environments: CommaSeparated[Literal["Production", "Sandbox"]] = ["Production", "Sandbox"]
-    google_service_account_file: FilePath
+    google_service_account_file: Annotated[FilePath, AfterValidator(validate_service_account_file)]
     google_play_api_url: str = "https://androidpublisher.googleapis.com"
 
 

@@ -1,15 +1,17 @@
-"""Turns every failure into an `ErrorResponse`."""
+"""Turns every failure into an `ErrorResponse`, except a browser's request for a missing page."""
 
 from http import HTTPStatus
 
 import structlog
 from fastapi import FastAPI
 from fastapi.exceptions import RequestValidationError
-from fastapi.responses import JSONResponse
+from fastapi.responses import JSONResponse, Response
 from starlette.exceptions import HTTPException
 from starlette.requests import HTTPConnection
 
+from conteo.dependencies import get_settings
 from conteo.errors import ApiError, ErrorCode, ErrorResponse
+from conteo.site.pages import render_page
 
 MAX_REPORTED_FIELD_COUNT = 5
 MAX_MESSAGE_LENGTH = 500
@@ -37,8 +39,10 @@ def add_error_handlers(app: FastAPI) -> None:
         return create_error_response(error)
 
     @app.exception_handler(HTTPException)
-    async def handle_http_error(_: HTTPConnection, error: HTTPException) -> JSONResponse:
+    async def handle_http_error(connection: HTTPConnection, error: HTTPException) -> Response:
         code = CODES_BY_STATUS.get(error.status_code, ErrorCode.INVALID_REQUEST)
+        if code == ErrorCode.NOT_FOUND and "text/html" in connection.headers.get("Accept", ""):
+            return render_page("not-found.html", await get_settings(connection), code.status)
         return create_error_response(ApiError(code, error.detail, headers=error.headers))
 
     @app.exception_handler(RequestValidationError)

@@ -16,7 +16,7 @@ from conteo.database import Database
 from conteo.error_handlers import add_error_handlers
 from conteo.errors import ErrorResponse
 from conteo.grids.router import router as grids_router
-from conteo.middleware import RequestLogMiddleware, RequestSizeLimitMiddleware
+from conteo.middleware import NoStoreMiddleware, RequestLogMiddleware, RequestSizeLimitMiddleware
 from conteo.moderation.router import router as moderation_router
 from conteo.realtime.lifespan import run_realtime
 from conteo.realtime.router import router as realtime_router
@@ -70,5 +70,6 @@ def create_app(services: Services) -> FastAPI:
     app = create_api()
     app.state.services = services
     app.add_middleware(RequestSizeLimitMiddleware, max_bytes=services.settings.max_request_bytes)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLogMiddleware)
     return app

@@ -1,11 +1,11 @@
-"""ASGI middleware for HTTP requests: the access log, unexpected errors and the size limit."""
+"""ASGI middleware: the access log, unexpected errors, the size limit and caching."""
 
 import time
 from http import HTTPStatus
 
 import structlog
 from sqlalchemy import exc
-from starlette.datastructures import Headers
+from starlette.datastructures import Headers, MutableHeaders
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -86,3 +86,18 @@ class RequestSizeLimitMiddleware:
             raise HTTPException(
                 HTTPStatus.REQUEST_ENTITY_TOO_LARGE, f"The body exceeds {self.max_bytes} bytes."
             )
+
+
+class NoStoreMiddleware:
+    """Keeps a user's responses out of the phone's HTTP cache, which outlives a sign-out."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_with_cache_control(message: Message) -> None:
+            if message["type"] == "http.response.start" and "Authorization" in Headers(scope=scope):
+                MutableHeaders(scope=message)["Cache-Control"] = "no-store"
+            await send(message)
+
+        await self.app(scope, receive, send_with_cache_control)

@@ -8,6 +8,8 @@ from conteo.config import Settings
 from conteo.errors import ApiError, ErrorCode
 
 IGNORED_CATEGORIES = ("Mn", "Cf")  # Accents and zero-width characters.
+# A letter of a script that separates its words: not Chinese, Japanese or Korean.
+SPACED_SCRIPT_LETTER = r"[^\W\d_\u2e80-\ud7ff]"
 
 
 def fold_text(text: str) -> str:
@@ -21,7 +23,7 @@ def create_word_pattern(word: str) -> str:
     # Chinese, Japanese and Korean put no space around a word, so those match anywhere.
     if unicodedata.east_asian_width(word[0]) == "W":
         return escaped
-    return rf"(?<![^\W\d_]){escaped}(?![^\W\d_])"
+    return rf"(?<!{SPACED_SCRIPT_LETTER}){escaped}(?!{SPACED_SCRIPT_LETTER})"
 
 
 @cache
@@ -29,8 +31,17 @@ def compile_filter(words: tuple[str, ...]) -> re.Pattern[str]:
     return re.compile("|".join(map(create_word_pattern, words)))
 
 
-def reject_blocked_words(settings: Settings, text: str) -> None:
-    """Raises `blocked_word` on a whole-word match, ignoring case and accents."""
+def contains_blocked_word(settings: Settings, text: str) -> bool:
+    """Matches whole words, ignoring case and accents."""
     words = tuple(settings.blocked_words)
-    if words and compile_filter(words).search(fold_text(text)):
+    return bool(words and compile_filter(words).search(fold_text(text)))
+
+
+def reject_blocked_words(settings: Settings, text: str) -> None:
+    if contains_blocked_word(settings, text):
         raise ApiError(ErrorCode.BLOCKED_WORD, "The text contains a blocked word.")
+
+
+def filter_song_title(settings: Settings, title: str | None) -> str | None:
+    """Drops a title with a blocked word. Refusing it would blame text that the user never typed."""
+    return title if title and not contains_blocked_word(settings, title) else None

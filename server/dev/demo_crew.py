@@ -14,9 +14,9 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from conteo.accounts.models import User
 from conteo.clock import get_now
-from conteo.crews.attachments import store_attachment
+from conteo.crews.attachments import create_attachment
 from conteo.crews.models import CalendarEvent, Crew, Membership, Post
-from conteo.crews.notes import Note
+from conteo.crews.notes import Note, serialize_note
 from conteo.grids.models import CommunityGrid
 from conteo.services import Services
 
@@ -70,8 +70,10 @@ async def add_posts(
         if thread:
             post.thread_key, post.thread_title = thread.fingerprint, thread.title
         if note:
-            store = services.object_store
-            attachment = await store_attachment(session, store, crew.id, post.author_id, note)
+            attachment = create_attachment(services.settings, crew.id, post.author_id, note)
+            session.add(attachment)
+            await session.flush()
+            await services.object_store.put(attachment.object_key, serialize_note(note))
             post.attachment_id = attachment.id
         session.add(post)
         await session.flush()

@@ -2,6 +2,7 @@
 
 import json
 import re
+import shutil
 import socket
 import sys
 from datetime import timedelta
@@ -62,11 +63,19 @@ def log_path(tmp_path_factory):
 
 
 @pytest.fixture(scope="module")
-def api(environment, log_path):
+def release_directory(tmp_path_factory):
+    """Holds the production package alone, without dev/."""
+    directory = tmp_path_factory.mktemp("release")
+    shutil.copytree(SERVER_DIRECTORY / "conteo", directory / "conteo")
+    return directory
+
+
+@pytest.fixture(scope="module")
+def api(environment, log_path, release_directory):
     port = find_free_port()
     variables = environment | {"PORT": port, "WEB_CONCURRENCY": 2}
     with (
-        run_process([*COMMAND, "api"], log_path, variables, port),
+        run_process([*COMMAND, "api"], log_path, variables, port, release_directory),
         httpx2.Client(base_url=f"http://127.0.0.1:{port}", timeout=TIMEOUT_SECONDS) as client,
     ):
         yield client
@@ -79,6 +88,15 @@ def test_start_is_refused_with_the_name_of_each_bad_secret(environment, tmp_path
     output = (tmp_path / "log").read_text()
     assert re.findall(r"^  (\w+):", output, re.MULTILINE) == ["SECRET_KEY", "ADMIN_TOKEN"]
     assert "short-value" not in output
+
+
+def test_start_is_refused_with_the_name_of_each_malformed_file(environment, tmp_path):
+    names = ["APPLE_ROOT_CERTIFICATE_FILE", "GOOGLE_SERVICE_ACCOUNT_FILE"]
+    (tmp_path / "page.html").write_text("<!doctype html>")
+    variables = environment | dict.fromkeys(names, tmp_path / "page.html")
+    with run_process([*COMMAND, "api"], tmp_path / "log", variables) as process:
+        assert process.wait(TIMEOUT_SECONDS) == 1
+    assert re.findall(r"^  (\w+):", (tmp_path / "log").read_text(), re.MULTILINE) == names
 
 
 def test_api_serves_with_several_workers(api):

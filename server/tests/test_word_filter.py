@@ -11,7 +11,17 @@ def settings(settings):
 
 
 @pytest.mark.parametrize(
-    "text", ["SPAM!", "spam_99", "ｓｐａｍ", "sp\u200bam", "qué tonteria", "这是垃圾吗", "a+b"]
+    "text",
+    [
+        "SPAM!",
+        "spam_99",
+        "ｓｐａｍ",
+        "sp\u200bam",
+        "qué tonteria",
+        "这是垃圾吗",
+        "这是spam吗",
+        "a+b",
+    ],
 )
 def test_blocked_word_is_found_however_it_is_typed(settings, text):
     with pytest.raises(ApiError, match="blocked word"):

@@ -1,15 +1,31 @@
-from sqlmodel import col, delete
+import structlog
+from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from conteo.accounts.models import User
 from conteo.auth.models import AuthSession
 from conteo.auth.sessions import revoke_auth_sessions
-from conteo.crews.account_deletion import remove_user_content
-from conteo.services import Services
+from conteo.crews.membership import leave_all_crews
+from conteo.crews.models import Attachment
+from conteo.errors import ApiError
+from conteo.object_store import ObjectStore
+
+logger = structlog.get_logger()
 
 
-async def delete_user(session: AsyncSession, services: Services, user: User) -> None:
-    """Foreign keys cascade to the rest: passkeys, posts, grids, memberships and blocks."""
-    await remove_user_content(session, services, user)
+async def commit_user_deletion(
+    session: AsyncSession, object_store: ObjectStore, user: User
+) -> None:
+    """Foreign keys cascade to the rest: passkeys, posts, grids and blocks."""
+    await leave_all_crews(session, user)
     await revoke_auth_sessions(session, col(AuthSession.user_id) == user.id)
+    attachments = await session.exec(select(Attachment).where(Attachment.uploader_id == user.id))
     await session.exec(delete(User).where(col(User.id) == user.id))
+    # Deleting a file cannot be rolled back, so it follows the commit.
+    await session.commit()
+    try:
+        for attachment in attachments:
+            await object_store.delete(attachment.object_key)
+    except ApiError:
+        # The rows remain, so the worker deletes the files once the store is back.
+        logger.exception("attachment_deletion_deferred")

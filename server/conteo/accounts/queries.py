@@ -15,6 +15,11 @@ async def get_or_create_user(session: AsyncSession, email: str, locale: Locale) 
     return (await session.exec(select(User).where(User.email == email))).one()
 
 
+async def lock_user(session: AsyncSession, user: User) -> None:
+    """Serializes the user's requests until the commit. Rows that refer to the user do not wait."""
+    await session.exec(select(User.id).where(User.id == user.id).with_for_update(key_share=True))
+
+
 async def read_account(session: AsyncSession, user: User) -> Account:
     entitlement = await read_entitlement(session, user.id)
     pro_until = None

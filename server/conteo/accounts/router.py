@@ -7,7 +7,7 @@ from sqlalchemy.exc import IntegrityError
 from sqlmodel import col, func, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from conteo.accounts.deletion import delete_user
+from conteo.accounts.deletion import commit_user_deletion
 from conteo.accounts.models import User
 from conteo.accounts.queries import read_account
 from conteo.accounts.schemas import Account, AccountUpdate, Counter
@@ -17,6 +17,7 @@ from conteo.config import Settings
 from conteo.dependencies import AppServices, AppSettings, DatabaseSession
 from conteo.errors import ApiError, ErrorCode
 from conteo.locales import resolve_locale
+from conteo.moderation.standing import reject_suspended_user
 from conteo.word_filter import reject_blocked_words
 
 FREE_ANALYSIS_LIMIT = 10
@@ -26,8 +27,7 @@ router = APIRouter(tags=["account"])
 
 
 async def set_handle(session: AsyncSession, settings: Settings, user: User, handle: str) -> None:
-    if user.suspended_at is not None:
-        raise ApiError(ErrorCode.ACCOUNT_SUSPENDED, "A suspended user cannot change handle.")
+    reject_suspended_user(user)
     reject_blocked_words(settings, handle)
     if handle.lower() in RESERVED_HANDLES:
         raise ApiError(ErrorCode.HANDLE_TAKEN, "handle is reserved.")
@@ -67,7 +67,7 @@ async def delete_account(
     user: CurrentUser, session: DatabaseSession, services: AppServices
 ) -> None:
     """Removes the profile, sessions, passkeys, posts, grids and stored files."""
-    await delete_user(session, services, user)
+    await commit_user_deletion(session, services.object_store, user)
 
 
 @router.get("/counter")

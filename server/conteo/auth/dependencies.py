@@ -1,7 +1,6 @@
 """Dependencies that identify the caller from the bearer token."""
 
 from dataclasses import dataclass
-from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -31,7 +30,6 @@ SELECT_SESSION_USER = (
 class Caller:
     user: User
     auth_session_id: UUID
-    expires_at: datetime
 
 
 def create_unauthorized_error() -> ApiError:
@@ -43,16 +41,14 @@ def create_unauthorized_error() -> ApiError:
 
 
 async def authenticate_token(session: AsyncSession, settings: Settings, token: str) -> Caller:
-    claims = decode_token(settings, token)
-    if claims is None:
+    auth_session_id = decode_token(settings, token)
+    if auth_session_id is None:
         raise create_unauthorized_error()
-    result = await session.exec(
-        SELECT_SESSION_USER, params={"auth_session_id": claims.auth_session_id}
-    )
+    result = await session.exec(SELECT_SESSION_USER, params={"auth_session_id": auth_session_id})
     user = result.first()
     if user is None:
         raise create_unauthorized_error()
-    return Caller(user, claims.auth_session_id, claims.expires_at)
+    return Caller(user, auth_session_id)
 
 
 async def get_caller(

@@ -12,10 +12,11 @@ from conteo.schemas import ApiModel, Line
 
 def normalize_email(email: str) -> str:
     """Returns the lower-case ASCII form, which identifies the account and needs no SMTPUTF8."""
+    # Copied text can carry invisible format characters, such as direction marks.
+    visible_text = "".join(char for char in email if unicodedata.category(char) != "Cf")
+    address = unicodedata.normalize("NFKC", visible_text).strip()
     try:
-        result = validate_email(
-            unicodedata.normalize("NFKC", email), allow_smtputf8=False, check_deliverability=False
-        )
+        result = validate_email(address, allow_smtputf8=False, check_deliverability=False)
     except EmailNotValidError as error:
         raise ValueError("not a valid e-mail address") from error
     return f"{result.ascii_local_part}@{result.ascii_domain}".lower()

@@ -8,7 +8,7 @@ from conteo.auth.models import AuthSession
 from conteo.auth.schemas import SignInResult
 from conteo.auth.tokens import create_auth_session, encode_token
 from conteo.config import Settings
-from conteo.realtime.revocation import disconnect_auth_session
+from conteo.realtime.notifications import SessionRevoked, publish_notification
 
 
 async def start_auth_session(session: AsyncSession, settings: Settings, user: User) -> SignInResult:
@@ -23,4 +23,4 @@ async def revoke_auth_sessions(session: AsyncSession, condition: ColumnElement[b
     """Deletes the sessions that match `condition`, and closes their sockets."""
     statement = delete(AuthSession).where(condition).returning(col(AuthSession.id))
     for auth_session_id in (await session.exec(statement)).scalars().all():
-        await disconnect_auth_session(session, auth_session_id)
+        await publish_notification(session, SessionRevoked(auth_session_id=auth_session_id))

@@ -1,7 +1,6 @@
 """Session tokens: JWTs whose subject is `User.auth_subject` and whose ID is the session's."""
 
-from dataclasses import dataclass
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 from uuid import UUID
 
 import jwt
@@ -15,12 +14,6 @@ ALGORITHM = "HS256"
 SESSION_LIFETIME = timedelta(days=365)
 
 
-@dataclass(frozen=True)
-class TokenClaims:
-    auth_session_id: UUID
-    expires_at: datetime
-
-
 def create_auth_session(user: User) -> AuthSession:
     return AuthSession(user_id=user.id, expires_at=get_now() + SESSION_LIFETIME)
 
@@ -30,8 +23,8 @@ def encode_token(settings: Settings, user: User, auth_session: AuthSession) -> s
     return jwt.encode(claims, settings.secret_key.get_secret_value(), ALGORITHM)
 
 
-def decode_token(settings: Settings, token: str) -> TokenClaims | None:
-    """Returns None when `token` is malformed, forged or expired."""
+def decode_token(settings: Settings, token: str) -> UUID | None:
+    """Returns the session's ID, or None when `token` is malformed, forged or expired."""
     try:
         claims = jwt.decode(
             token,
@@ -41,4 +34,4 @@ def decode_token(settings: Settings, token: str) -> TokenClaims | None:
         )
     except jwt.InvalidTokenError:
         return None
-    return TokenClaims(UUID(claims["jti"]), datetime.fromtimestamp(claims["exp"], UTC))
+    return UUID(claims["jti"])

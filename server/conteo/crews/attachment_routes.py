@@ -11,9 +11,9 @@ from sqlmodel import col, select
 
 from conteo.accounts.models import User
 from conteo.crews.access import MemberCrew
-from conteo.crews.attachments import create_note_response, store_attachment
+from conteo.crews.attachments import create_attachment, create_note_response
 from conteo.crews.models import Attachment, Post
-from conteo.crews.notes import parse_note
+from conteo.crews.notes import parse_note, serialize_note
 from conteo.crews.post_queries import IS_AUTHOR, IS_VISIBLE
 from conteo.crews.schemas import AttachmentResponse
 from conteo.dependencies import AppServices, DatabaseSession
@@ -42,7 +42,12 @@ async def upload_attachment(
     await rate_limiter.consume(UPLOAD_LIMIT, user.id)
     note = await asyncio.to_thread(parse_note, await file.read())
     reject_blocked_words(services.settings, note.slot_name)
-    return await store_attachment(session, services.object_store, crew.id, user.id, note)
+    attachment = create_attachment(services.settings, crew.id, user.id, note)
+    session.add(attachment)
+    # A put that times out can still store the file, and a file without a row is never deleted.
+    await session.commit()
+    await services.object_store.put(attachment.object_key, serialize_note(note))
+    return AttachmentResponse.model_validate(attachment.summary)
 
 
 @router.get("/{attachmentId}")
@@ -61,4 +66,6 @@ async def download_attachment(
         .where(col(Attachment.id) == attachment_id, IS_VISIBLE),
         params={"crew_id": crew.id, "viewer_id": user.id},
     )
+    # Returns the connection to the pool, so that a slow object store cannot exhaust it.
+    await session.commit()
     return await create_note_response(services.object_store, result.first())

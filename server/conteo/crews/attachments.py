@@ -1,20 +1,23 @@
-"""Stores, reads and deletes attached note files."""
+"""The row that describes an attached note, and the response that carries its file."""
 
 from uuid import UUID, uuid4
 
 from fastapi import Response
 from sqlmodel import col, exists
-from sqlmodel.ext.asyncio.session import AsyncSession
 
+from conteo.config import Settings
 from conteo.crews.models import Attachment, Post
 from conteo.crews.notes import Note
 from conteo.crews.schemas import AttachmentResponse
 from conteo.errors import ApiError, ErrorCode
 from conteo.grids.beats import get_phrase_beat_counts
 from conteo.object_store import ObjectStore
+from conteo.word_filter import filter_song_title
 
 MAX_SUMMARY_PHRASE_COUNT = 64
 """A phrase strip cannot show more, and every feed page carries the summary."""
+
+MISSING_TITLE = "…"
 
 IS_POSTED = exists().where(col(Post.attachment_id) == Attachment.id)
 
@@ -32,21 +35,17 @@ def summarize_note(note: Note) -> AttachmentResponse:
     )
 
 
-async def store_attachment(
-    session: AsyncSession, object_store: ObjectStore, crew_id: UUID, uploader_id: UUID, note: Note
-) -> AttachmentResponse:
+def create_attachment(
+    settings: Settings, crew_id: UUID, uploader_id: UUID, note: Note
+) -> Attachment:
     summary = summarize_note(note)
-    attachment = Attachment(
+    summary.song_title = filter_song_title(settings, note.title) or MISSING_TITLE
+    return Attachment(
         id=summary.id,
         crew_id=crew_id,
         uploader_id=uploader_id,
         summary=summary.model_dump(mode="json", by_alias=True),
     )
-    session.add(attachment)
-    # The row goes first: a file without a row would never be deleted.
-    await session.flush()
-    await object_store.put(attachment.object_key, note.model_dump_json(by_alias=True).encode())
-    return summary
 
 
 async def create_note_response(

@@ -5,6 +5,8 @@ from sqlmodel import col, delete, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from conteo.accounts.models import User
+from conteo.accounts.queries import lock_user
+from conteo.crews.access import SELECT_USER_CREWS
 from conteo.crews.models import Crew, Membership
 from conteo.errors import ApiError, ErrorCode
 from conteo.realtime.notifications import CrewChanged, publish_notification
@@ -18,6 +20,8 @@ async def count_memberships(session: AsyncSession, condition: ColumnElement[bool
 
 
 async def add_membership(session: AsyncSession, crew: Crew, user: User) -> None:
+    # Simultaneous joins of different crews must count each other.
+    await lock_user(session, user)
     if await count_memberships(session, col(Membership.user_id) == user.id) >= MAX_CREWS_PER_USER:
         raise ApiError(ErrorCode.LIMIT_REACHED, f"The user is in {MAX_CREWS_PER_USER} crews.")
     if await count_memberships(session, col(Membership.crew_id) == crew.id) >= MAX_MEMBER_COUNT:
@@ -47,3 +51,10 @@ async def end_membership(session: AsyncSession, crew: Crew, user: User) -> None:
             crew.owner_id = successor_id
         await session.flush()
     await publish_notification(session, CrewChanged(crew_id=crew.id))
+
+
+async def leave_all_crews(session: AsyncSession, user: User) -> None:
+    """Takes the crews' locks itself, in a fixed order so that two callers cannot deadlock."""
+    crews = SELECT_USER_CREWS.order_by(col(Crew.id)).with_for_update(of=Crew, key_share=True)
+    for crew in await session.exec(crews, params={"user_id": user.id}):
+        await end_membership(session, crew, user)

@@ -1,9 +1,9 @@
 """The note file, version 1, as docs/note-format.md specifies it."""
 
-from codecs import BOM_UTF8
+import json
 from typing import Annotated, Literal, Self
 
-from pydantic import Field, ValidationError, model_validator
+from pydantic import Field, PlainSerializer, ValidationError, model_validator
 
 from conteo.errors import ApiError, ErrorCode
 from conteo.grids.beats import (
@@ -13,16 +13,18 @@ from conteo.grids.beats import (
     NonNegativeInteger,
     validate_ascending,
 )
-from conteo.schemas import ApiModel, Line
+from conteo.schemas import ApiModel, Line, SanitizedLine
 
 MAX_NOTE_BYTES = 2 * 1024 * 1024
 
 DanceStyle = Literal["bachata", "salsa"]
-StageCoordinate = Annotated[float, Field(ge=0, le=1)]
+# Writes 1 and not 1.0, as the app does, so that storing a note cannot push it over the size limit.
+COMPACT_NUMBER = PlainSerializer(lambda value: int(value) if value.is_integer() else value)
+StageCoordinate = Annotated[float, Field(ge=0, le=1), COMPACT_NUMBER]
 
 
 class NoteGrid(ApiModel):
-    bpm: Bpm
+    bpm: Annotated[Bpm, COMPACT_NUMBER]
     first_beat_ms: NonNegativeInteger
     beat_times_ms: BeatTimes
     phrase_starts: AscendingIntegers = Field(min_length=1)
@@ -79,8 +81,8 @@ class Note(ApiModel):
     format: Literal["dancenote"]
     version: Literal[1]
     fingerprint: Line = Field(min_length=1, max_length=64)
-    title: Line = Field(max_length=120)
-    slot_name: Line = Field(max_length=40)
+    title: SanitizedLine = Field(max_length=120)
+    slot_name: SanitizedLine = Field(max_length=40)
     style: DanceStyle
     duration_ms: NonNegativeInteger
     grid: NoteGrid
@@ -102,13 +104,25 @@ class Note(ApiModel):
         return self
 
 
+def replace_lone_surrogates(content: bytes) -> bytes:
+    """A keyboard can leave half of an emoji in a memo. The app accepts that; pydantic does not."""
+    try:
+        return json.dumps(json.loads(content), ensure_ascii=False).encode(errors="replace")
+    except (ValueError, RecursionError) as error:
+        raise ApiError(ErrorCode.INVALID_NOTE, "file: not valid JSON") from error
+
+
 def parse_note(content: bytes) -> Note:
     """Drops unknown keys, so a note that is serialized again holds nothing but a note."""
     if len(content) > MAX_NOTE_BYTES:
         raise ApiError(ErrorCode.REQUEST_TOO_LARGE, f"The note exceeds {MAX_NOTE_BYTES} bytes.")
     try:
-        return Note.model_validate_json(content.removeprefix(BOM_UTF8))
+        return Note.model_validate_json(replace_lone_surrogates(content))
     except ValidationError as error:
         problem = error.errors(include_input=False)[0]
         location = ".".join(map(str, ("file", *problem["loc"])))
         raise ApiError(ErrorCode.INVALID_NOTE, f"{location}: {problem['msg']}") from error
+
+
+def serialize_note(note: Note) -> bytes:
+    return note.model_dump_json(by_alias=True, exclude_unset=True).encode()

@@ -10,6 +10,7 @@ from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from conteo.accounts.models import User
+from conteo.accounts.queries import lock_user
 from conteo.crews.access import CrewId, MemberCrew, load_member_crew, require_owner
 from conteo.crews.attachments import IS_POSTED
 from conteo.crews.models import BOARD_THREAD_KEY, Attachment, Crew, Post
@@ -20,7 +21,7 @@ from conteo.errors import ApiError, ErrorCode
 from conteo.moderation.standing import ActiveUser, require_accepted_rules
 from conteo.rate_limit import AppRateLimiter, RateLimit
 from conteo.realtime.notifications import PostCreated, publish_notification, publish_post_hidden
-from conteo.word_filter import reject_blocked_words
+from conteo.word_filter import filter_song_title, reject_blocked_words
 
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 100
@@ -69,7 +70,7 @@ async def find_earlier_attempt(
     if client_id is None:
         return None
     # With the author locked, a retry waits for an attempt that is still running.
-    await session.exec(select(User.id).where(User.id == user.id).with_for_update(key_share=True))
+    await lock_user(session, user)
     statement = select(Post).where(Post.author_id == user.id, Post.client_id == client_id)
     post = (await session.exec(statement.with_for_update(read=True))).first()
     if post is not None and post.crew_id != crew.id:
@@ -92,7 +93,7 @@ async def insert_post(session: AsyncSession, crew: Crew, user: User, request: Po
         author_id=user.id,
         client_id=request.client_id,
         thread_key=request.thread_key or BOARD_THREAD_KEY,
-        thread_title=request.thread_title or None,
+        thread_title=request.thread_title,
         body=request.body,
         attachment_id=request.attachment_id,
     )
@@ -113,7 +114,8 @@ async def create_post(
     require_accepted_rules(user)
     post = await find_earlier_attempt(session, crew, user, request.client_id)
     if post is None:
-        reject_blocked_words(settings, f"{request.thread_title or ''}\n{request.body}")
+        reject_blocked_words(settings, request.body)
+        request.thread_title = filter_song_title(settings, request.thread_title)
         await rate_limiter.consume(POST_LIMIT, user.id)
         post = await insert_post(session, crew, user, request)
     return await load_post(session, post.id)

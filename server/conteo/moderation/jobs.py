@@ -1,10 +1,12 @@
 from collections.abc import Sequence
 from datetime import timedelta
 
+import structlog
 from sqlmodel import col, delete, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from conteo.clock import get_now
+from conteo.errors import ApiError
 from conteo.jobs import Job
 from conteo.mailer import Mail
 from conteo.moderation.models import Report, ReportStatus
@@ -12,6 +14,8 @@ from conteo.services import Services
 
 REPORTS_PER_MAIL = 200
 RESOLVED_REPORT_LIFETIME = timedelta(days=180)
+
+logger = structlog.get_logger()
 
 
 async def format_digest(session: AsyncSession, reports: Sequence[Report], public_url: str) -> str:
@@ -33,6 +37,20 @@ async def format_digest(session: AsyncSession, reports: Sequence[Report], public
     return "\n".join([*lines, "", f"Review them at GET {public_url}/admin/reports"])
 
 
+async def mail_moderators(services: Services, subject: str, body: str) -> None:
+    """Fails only if nobody is reached, or one refused address would repeat the others' mail."""
+    recipients = services.settings.moderator_emails
+    errors = []
+    for index, recipient in enumerate(recipients):
+        try:
+            await services.mailer.send(Mail(recipient, subject, body))
+        except ApiError as error:
+            logger.exception("moderator_mail_failed", recipient_index=index)
+            errors.append(error)
+    if len(errors) == len(recipients):
+        raise errors[0]
+
+
 async def mail_new_reports(session: AsyncSession, services: Services) -> None:
     """A failed delivery rolls back, so the next run mails the same reports."""
     result = await session.exec(
@@ -47,8 +65,7 @@ async def mail_new_reports(session: AsyncSession, services: Services) -> None:
         return
     subject = f"Conteo reports to review: {len(reports)} new"
     body = await format_digest(session, reports, services.settings.public_url)
-    for recipient in services.settings.moderator_emails:
-        await services.mailer.send(Mail(recipient, subject, body))
+    await mail_moderators(services, subject, body)
     for report in reports:
         report.mailed_at = get_now()
 

@@ -147,7 +147,13 @@ def test_answers_do_not_reveal_whether_an_account_exists(client, user):
 
 
 @pytest.mark.parametrize(
-    "typed_email", [" Dancer@Example.COM ", "dancer@example.com\n", "ｄａｎｃｅｒ＠example.com"]
+    "typed_email",
+    [
+        " Dancer@Example.COM ",
+        "dancer@example.com\n",
+        "ｄａｎｃｅｒ＠example.com",
+        "\u202adancer@example.com\u202c",
+    ],
 )
 def test_address_is_normalized(client, mail_outbox, typed_email):
     code = request_code(client, mail_outbox, typed_email)

@@ -35,3 +35,7 @@ def test_token_not_signed_by_the_server_is_refused(client, user, key, algorithm)
 @pytest.mark.parametrize("header", [b"Bearer", b"Bearer a.b.c", b"Basic abc", b"Bearer \xff\xfe"])
 def test_malformed_authorization_header_is_refused(client, header):
     assert client.get("/account", headers={"Authorization": header}).status_code == 401
+
+
+def test_authenticated_response_is_kept_out_of_http_caches(client, user):
+    assert client.get("/account", headers=user.headers).headers["Cache-Control"] == "no-store"

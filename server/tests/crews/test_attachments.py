@@ -1,21 +1,25 @@
+import json
 from codecs import BOM_UTF8
 
 import pytest
+from sqlalchemy import event
+from sqlmodel import select
 
 from conteo.crews.jobs import delete_unused_attachments
+from conteo.crews.models import Post
 from conteo.crews.notes import MAX_NOTE_BYTES
 from conteo.errors import ApiError, ErrorCode
 from tests.support.crews import block_user, create_crew, create_reports, get_error_code, read_json
 from tests.support.notes import FORMATION, NOTE, NOTE_GRID, encode_note
+from tests.support.processes import SERVER_DIRECTORY
 
+APP_FIXTURE_PATH = SERVER_DIRECTORY.parent / "test-support" / "fixtures" / "version-1.dancenote"
 INVALID_NOTES = {
     "audio": b"ID3\x04\x00\x00\xff\xfb\x90\x00" * 100,
     "empty": b"",
     "truncated": encode_note()[:-20],
     "deep_nesting": b"[" * 100_000,
     "newer_version": encode_note(version=2),
-    "nul_in_title": encode_note(title="a\0"),
-    "lone_surrogate": encode_note(slotName="\ud800"),
     "memo_outside_grid": encode_note(memos=[{"beatIndex": 100, "text": "Turn"}]),
     "repeated_memo": encode_note(memos=NOTE["memos"] * 2),
     "long_memo": encode_note(memos=[{"beatIndex": 0, "text": "a" * 201}]),
@@ -37,6 +41,12 @@ def count_files(services):
 
 async def fail_as_unreachable(*_):
     raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, "The S3 request failed.")
+
+
+def post_and_download(crew, user, content):
+    attachment_id = read_json(crew.send_upload(user, content))["id"]
+    crew.create_post(user, attachmentId=attachment_id)
+    return crew.send(user, "GET", f"/attachments/{attachment_id}")
 
 
 def test_feed_carries_summary_of_attached_note(crew, owner, member):
@@ -70,6 +80,30 @@ def test_member_downloads_the_note_and_nothing_else(crew, owner, member, content
     assert crew.read(member, f"/attachments/{attachment_id}") == NOTE
 
 
+def test_apps_example_note_is_returned_unchanged(crew, owner):
+    content = APP_FIXTURE_PATH.read_bytes()
+    assert post_and_download(crew, owner, content).json() == json.loads(content)
+
+
+@pytest.mark.parametrize("field", ["title", "slotName"])
+def test_control_character_in_a_name_becomes_a_space_as_in_the_app(crew, owner, field):
+    content = encode_note(**{field: "Luna\0de\x7fPapel"})
+    assert post_and_download(crew, owner, content).json()[field] == "Luna de Papel"
+
+
+def test_half_of_an_emoji_does_not_invalidate_the_note(crew, owner):
+    content = encode_note(memos=[{"beatIndex": 0, "text": "Turn \ud83d"}])
+    assert post_and_download(crew, owner, content).json()["memos"][0]["text"] == "Turn ?"
+
+
+def test_stored_note_is_no_larger_than_the_upload(crew, owner):
+    positions = [{"dancerId": dancer["id"], "x": 0, "y": 1} for dancer in FORMATION["dancers"]]
+    formation = FORMATION | {"keyframes": [{"beatIndex": 0, "positions": positions}]}
+    note = NOTE | {"formation": formation}
+    content = json.dumps(note, ensure_ascii=False, separators=(",", ":")).encode()
+    assert len(post_and_download(crew, owner, content).content) <= len(content)
+
+
 @pytest.mark.parametrize("content", INVALID_NOTES.values(), ids=INVALID_NOTES)
 def test_invalid_note_is_not_stored(crew, owner, services, content):
     assert get_error_code(crew.send_upload(owner, content)) == "invalid_note"
@@ -84,6 +118,45 @@ def test_note_size_is_limited(crew, owner):
 
 def test_word_filter_applies_to_slot_name(crew, owner):
     assert get_error_code(crew.send_upload(owner, encode_note(slotName="kurwa"))) == "blocked_word"
+
+
+def test_feed_omits_song_title_with_blocked_word(crew, owner):
+    attachment_id = read_json(crew.send_upload(owner, encode_note(title="Kurwa (Remix)")))["id"]
+    assert crew.create_post(owner, attachmentId=attachment_id)["attachment"]["songTitle"] == "…"
+
+
+def test_worker_deletes_file_of_upload_that_timed_out(
+    crew, owner, services, run_job, clock, monkeypatch
+):
+    put_object = services.object_store.put
+
+    async def put_then_fail(key, content):
+        await put_object(key, content)
+        await fail_as_unreachable()
+
+    monkeypatch.setattr(services.object_store, "put", put_then_fail)
+    crew.send_upload(owner, encode_note())
+    clock.advance(hours=25)
+    run_job(delete_unused_attachments)
+    assert count_files(services) == 0
+
+
+@pytest.mark.parametrize("method_name", ["put", "get", "delete"])
+def test_request_holds_no_connection_while_it_waits_for_the_store(
+    client, crew, member, services, monkeypatch, method_name
+):
+    pool = client.app.state.database.engine.pool
+    store_method = getattr(services.object_store, method_name)
+    connection_counts = []
+
+    async def count_connections(*arguments):
+        connection_counts.append(pool.checkedout())
+        return await store_method(*arguments)
+
+    monkeypatch.setattr(services.object_store, method_name, count_connections)
+    post_and_download(crew, member, encode_note())
+    client.delete("/account", headers=member.headers)
+    assert connection_counts == [0]
 
 
 def test_upload_reports_unreachable_store(crew, owner, services, monkeypatch):
@@ -139,6 +212,16 @@ def test_account_deletion_deletes_notes_at_once(client, crew, owner, member, ser
     crew.create_note_post(member)
     client.delete("/account", headers=member.headers).raise_for_status()
     assert count_files(services) == 1
+
+
+def test_failed_account_deletion_keeps_notes(client, crew, member, services, database):
+    def fail_commit(_connection):
+        raise ConnectionError
+
+    crew.create_note_post(member)
+    event.listen(client.app.state.database.engine.sync_engine, "commit", fail_commit)
+    client.delete("/account", headers=member.headers)
+    assert (len(database.exec(select(Post)).all()), count_files(services)) == (1, 1)
 
 
 def test_worker_finishes_account_deletion_after_store_outage(

@@ -81,6 +81,14 @@ def test_crew_count_per_user_is_limited(client, crew, user, monkeypatch):
     assert get_error_code(send_join(client, user, crew.invite_code)) == "limit_reached"
 
 
+def test_simultaneous_joins_cannot_exceed_crew_count(client, user, create_user, monkeypatch):
+    monkeypatch.setattr(membership, "MAX_CREWS_PER_USER", 1)
+    owners = [create_user() for _ in range(8)]
+    crews = run_concurrently(lambda owner: create_crew(client, owner), owners)
+    run_concurrently(lambda crew: send_join(client, user, crew.invite_code), crews)
+    assert len(read_json(client.get("/crews", headers=user.headers))) == 1
+
+
 def test_list_has_only_callers_crews(client, member, user):
     create_crew(client, member, "Ladies styling")
     create_crew(client, user, "Strangers")

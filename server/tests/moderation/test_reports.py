@@ -3,10 +3,13 @@ from uuid import uuid4
 import pytest
 from sqlmodel import select
 
+from conteo.errors import ApiError, ErrorCode
 from conteo.moderation.jobs import delete_old_reports, mail_new_reports
 from conteo.moderation.models import Report
 from tests.support.concurrency import run_concurrently
 from tests.support.crews import ADMIN_HEADERS, create_reports, send_report
+
+SMTP_ERROR = ApiError(ErrorCode.SERVICE_UNAVAILABLE, "SMTP delivery failed.")
 
 
 @pytest.fixture
@@ -64,15 +67,36 @@ def test_worker_mails_again_after_failed_delivery(
     client, owner, post, mail_outbox, run_job, monkeypatch
 ):
     async def refuse_mail(_):
-        raise ConnectionRefusedError
+        raise SMTP_ERROR
 
     create_reports(client, [owner], "post", post["id"])
     with monkeypatch.context() as patch:
         patch.setattr(mail_outbox, "send", refuse_mail)
-        with pytest.raises(ConnectionRefusedError):
+        with pytest.raises(ApiError):
             run_job(mail_new_reports)
     run_job(mail_new_reports)
     assert len(mail_outbox.mails) == 1
+
+
+def test_refused_address_neither_stops_nor_repeats_other_mail(
+    client, owner, post, settings, mail_outbox, run_job, monkeypatch
+):
+    send_mail = mail_outbox.send
+
+    async def refuse_one_address(mail):
+        if mail.recipient == "gone@example.com":
+            raise SMTP_ERROR
+        await send_mail(mail)
+
+    monkeypatch.setattr(mail_outbox, "send", refuse_one_address)
+    settings.moderator_emails = ["first@example.com", "gone@example.com", "last@example.com"]
+    create_reports(client, [owner], "post", post["id"])
+    run_job(mail_new_reports)
+    run_job(mail_new_reports)
+    assert [mail.recipient for mail in mail_outbox.mails] == [
+        "first@example.com",
+        "last@example.com",
+    ]
 
 
 def test_worker_deletes_only_resolved_old_reports(

@@ -29,13 +29,13 @@ def wait_until(condition):
 
 
 @contextmanager
-def run_process(command, log_path, environment=None, port=None):
+def run_process(command, log_path, environment=None, port=None, working_directory=SERVER_DIRECTORY):
     """Yields the process, once it listens on `port`. It inherits only PATH."""
     variables = {name: str(value) for name, value in (environment or {}).items()}
     with log_path.open("w") as log:
         process = subprocess.Popen(
             command,
-            cwd=SERVER_DIRECTORY,
+            cwd=working_directory,
             env={"PATH": os.environ["PATH"], **variables},
             stdout=log,
             stderr=log,
