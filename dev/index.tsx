@@ -7,10 +7,11 @@ import type { Adapters, Services } from "@/lib/services/services";
 import { Root } from "@/root";
 
 import { getDevApiUrl } from "./api-url";
-import { devBillingAdapters, DevBillingControl } from "./dev-billing";
+import { fakeBilling } from "./fakeBilling";
+import { FakeStoreControl } from "./FakeStoreControl";
 
 /* eslint-disable @typescript-eslint/no-require-imports -- each set throws when imported on the other platform */
-const adapters: Adapters =
+const adapters: Omit<Adapters, "billing"> =
   Platform.OS === "web"
     ? require("./browser/adapters").browserAdapters
     : require("@/lib/services/device/adapters").deviceAdapters;
@@ -18,13 +19,13 @@ const adapters: Adapters =
 
 const services: Services = {
   ...adapters,
-  ...devBillingAdapters,
+  billing: fakeBilling,
   apiUrl: getDevApiUrl(),
 };
 
 registerRootComponent(() => (
   <>
     <Root services={services} />
-    <DevBillingControl />
+    <FakeStoreControl />
   </>
 ));

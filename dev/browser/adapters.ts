@@ -1,19 +1,39 @@
 import "./page.css";
 
+import { devicePasskeys } from "@/lib/services/device/passkeys";
 import type { Adapters } from "@/lib/services/services";
 
-import { accountServices } from "./groups/account";
-import { crewServices } from "./groups/crew";
-import { libraryServices } from "./groups/library";
-import { notesServices } from "./groups/notes";
-import { playerServices } from "./groups/player";
-import { videoServices } from "./groups/video";
+import { browserAudioDecoder } from "./audio-decoder";
+import { BrowserDateTimePicker } from "./date-time-picker";
+import { browserFilePicker } from "./file-picker";
+import { browserFileStore } from "./file-store";
+import {
+  createBrowserAudioPlayer,
+  createBrowserVideoFilePlayer,
+} from "./media-players";
+import { browserShareSheet } from "./share-sheet";
+import { BrowserWebPageView } from "./web-page-view";
 
-export const browserAdapters: Adapters = {
-  ...libraryServices,
-  ...playerServices,
-  ...notesServices,
-  ...accountServices,
-  ...crewServices,
-  ...videoServices,
+const TOKEN_KEY = "session-token";
+
+export const browserAdapters: Omit<Adapters, "billing"> = {
+  audioDecoder: browserAudioDecoder,
+  filePicker: browserFilePicker,
+  fileStore: browserFileStore,
+  // react-native-passkeys calls the browser's WebAuthn API.
+  passkeys: devicePasskeys,
+  shareSheet: browserShareSheet,
+  socketFactory: {
+    // A browser cannot set a handshake's headers, so the dev server reads a subprotocol.
+    openSocket: (url, token) => new WebSocket(url, ["bearer", token]),
+  },
+  tokenStore: {
+    getToken: () => localStorage.getItem(TOKEN_KEY),
+    setToken: (token) => localStorage.setItem(TOKEN_KEY, token),
+    clearToken: async () => localStorage.removeItem(TOKEN_KEY),
+  },
+  createAudioPlayer: createBrowserAudioPlayer,
+  createVideoFilePlayer: createBrowserVideoFilePlayer,
+  DateTimePicker: BrowserDateTimePicker,
+  WebPageView: BrowserWebPageView,
 };

@@ -7,7 +7,7 @@ import {
 import { throwIfAborted } from "@/lib/analysis/scheduler";
 import { convertFramesToMs, WAV_CHANNEL_COUNT } from "@/lib/audio/wav";
 import type { FileStore } from "@/lib/services/file-store";
-import type { LibraryServices } from "@/lib/services/groups/library";
+import type { Services } from "@/lib/services/services";
 
 import { SAMPLE_SONGS } from "./sample-songs";
 import type { Song } from "./song";
@@ -17,7 +17,7 @@ import { getOriginalFile } from "./song-files";
 /** 60 minutes, and a second for an encoder's padding. */
 const MAX_DURATION_MS = 60 * 60_000 + 1000;
 
-export type AudioServices = Pick<LibraryServices, "fileStore" | "audioDecoder">;
+export type AudioServices = Pick<Services, "fileStore" | "audioDecoder">;
 
 export type JobOptions = {
   /** Aborting rejects the job. */

@@ -1,19 +1,32 @@
-import { createContext, use } from "react";
+import { createContext, use, type ComponentType } from "react";
 
-import type { AccountServices } from "./groups/account";
-import type { CrewServices } from "./groups/crew";
-import type { LibraryServices } from "./groups/library";
-import type { NotesServices } from "./groups/notes";
-import type { PlayerServices } from "./groups/player";
-import type { VideoServices } from "./groups/video";
+import type { AudioDecoder } from "./audio-decoder";
+import type { Billing } from "./billing";
+import type { DateTimePickerProps } from "./date-time-picker";
+import type { FilePicker } from "./file-picker";
+import type { FileStore } from "./file-store";
+import type { MediaListener, MediaPlayer, VideoPlayer } from "./media-player";
+import type { Passkeys } from "./passkeys";
+import type { ShareSheet } from "./share-sheet";
+import type { SocketFactory } from "./socket-factory";
+import type { TokenStore } from "./token-store";
+import type { WebPageViewProps } from "./web-page-view";
 
 /** Whatever needs a phone or an outside party. */
-export type Adapters = LibraryServices &
-  PlayerServices &
-  NotesServices &
-  AccountServices &
-  CrewServices &
-  VideoServices;
+export type Adapters = {
+  audioDecoder: AudioDecoder;
+  billing: Billing;
+  filePicker: FilePicker;
+  fileStore: FileStore;
+  passkeys: Passkeys;
+  shareSheet: ShareSheet;
+  socketFactory: SocketFactory;
+  tokenStore: TokenStore;
+  createAudioPlayer: (listener: MediaListener) => MediaPlayer;
+  createVideoFilePlayer: (listener: MediaListener) => VideoPlayer;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  WebPageView: ComponentType<WebPageViewProps>;
+};
 
 /** An entry point supplies these to the root component. */
 export type Services = Adapters & {

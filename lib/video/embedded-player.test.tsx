@@ -1,7 +1,7 @@
 import { act, render } from "@testing-library/react-native";
 import { AppState, Linking } from "react-native";
 
-import { videoServices } from "@/lib/services/device/groups/video";
+import { DeviceWebPageView } from "@/lib/services/device/web-page-view";
 
 import { createEmbeddedPlayer, LOAD_TIMEOUT_MS } from "./embedded-player";
 import { createPlayerPage } from "./player-page";
@@ -40,7 +40,10 @@ function startLoading() {
     onError: jest.fn(),
     onMetadata: jest.fn(),
   };
-  const player = createEmbeddedPlayer(videoServices, listener);
+  const player = createEmbeddedPlayer(
+    { WebPageView: DeviceWebPageView },
+    listener,
+  );
   const loading = player.load(SOURCE, 0).catch((error) => error);
   render(<player.View />);
   return { player, listener, loading };

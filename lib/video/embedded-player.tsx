@@ -3,7 +3,7 @@ import { atom, createStore, useAtomValue } from "jotai";
 import { createRef, type ReactNode } from "react";
 import { AppState } from "react-native";
 
-import type { VideoServices } from "@/lib/services/groups/video";
+import type { Services } from "@/lib/services/services";
 import {
   MediaError,
   type MediaErrorReason,
@@ -34,7 +34,7 @@ type PendingLoad = { resolve: () => void; reject: (error: Error) => void };
 
 /** Drives the site's player. Each `load` mounts a new page, which also recovers from a crash. */
 export function createEmbeddedPlayer(
-  { WebPageView }: VideoServices,
+  { WebPageView }: Pick<Services, "WebPageView">,
   listener: EmbeddedPlayerListener,
 ): VideoPlayer {
   const store = createStore();

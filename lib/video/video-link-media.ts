@@ -3,7 +3,7 @@ import { getLayoutAtom } from "@/lib/library/song-layout";
 import { removeSongAtom, updateSongAtom } from "@/lib/library/song-store";
 import { getNoteSlotsAtom } from "@/lib/notes/note-slots";
 import type { Media } from "@/lib/playback/playback-controller";
-import type { VideoServices } from "@/lib/services/groups/video";
+import type { Services } from "@/lib/services/services";
 import type { VideoPlayer } from "@/lib/services/media-player";
 import type { Store } from "@/lib/storage/record-atom";
 
@@ -25,7 +25,7 @@ function hasUserEdits(store: Store, songId: string): boolean {
  * refused then is removed when the Player closes, so that it does not count toward the plan.
  */
 export function createVideoLinkMedia(
-  services: VideoServices,
+  services: Pick<Services, "WebPageView">,
   store: Store,
   song: Song,
   videoId: string,

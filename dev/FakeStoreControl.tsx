@@ -11,20 +11,16 @@ import { Text } from "@/components/ui/Text";
 import { Toggle } from "@/components/ui/Toggle";
 import { Touchable } from "@/components/ui/Touchable";
 import { paywallRequestAtom } from "@/lib/plan/use-plan-gate";
-import type { Adapters } from "@/lib/services/services";
 import { LIGHT_COLORS } from "@/lib/theme/colors";
 import { spacing } from "@/lib/theme/tokens";
 
 import {
-  fakeBilling,
   fakeOutcomeAtom,
   fakeSubscriptionAtom,
   isFakeStoreAvailableAtom,
   isFakeStoreOpenAtom,
   setFakeSubscriptionState,
 } from "./fakeBilling";
-
-export const devBillingAdapters: Partial<Adapters> = { billing: fakeBilling };
 
 const OUTCOME_OPTIONS = [
   { value: "succeed", label: "Succeed" },
@@ -40,7 +36,7 @@ const STATE_OPTIONS = [
 ] as const;
 
 /** The fake store's switches. They open from the Paywall and from "Manage subscription". */
-export function DevBillingControl(): ReactNode {
+export function FakeStoreControl(): ReactNode {
   const [isOpen, setIsOpen] = useAtom(isFakeStoreOpenAtom);
   const isPaywallOpen = useAtomValue(paywallRequestAtom) !== null;
   if (isOpen) return <FakeStorePanel onClose={() => setIsOpen(false)} />;

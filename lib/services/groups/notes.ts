@@ -1,3 +1,0 @@
-import type { ShareSheet } from "@/lib/services/share-sheet";
-
-export type NotesServices = { shareSheet: ShareSheet };

@@ -1,6 +1,0 @@
-import type { MediaListener, MediaPlayer, VideoPlayer } from "../media-player";
-
-export type PlayerServices = {
-  createAudioPlayer: (listener: MediaListener) => MediaPlayer;
-  createVideoFilePlayer: (listener: MediaListener) => VideoPlayer;
-};
