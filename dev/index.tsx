@@ -1,4 +1,5 @@
 import "@expo/metro-runtime";
+import "./language-switch";
 
 import { registerRootComponent } from "expo";
 import { Platform } from "react-native";

@@ -1,17 +1,40 @@
 import path from "node:path";
 
-import { test } from "../support/test";
+import { findInaccessibleControls } from "../support/accessibility";
+import { expect, test } from "../support/test";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");
 
-/** Long enough for a sheet to open and for the icon font to load. */
-const SETTLE_DURATION_MS = 700;
+/** Long enough for a sheet to open, or for a theme or language to apply. */
+const SETTLE_DURATION_MS = 600;
 
-/** Saves screenshots/VARIANT/NAME.png. */
+const DEFAULT_VARIANT = { name: "light", colorScheme: "light", language: null };
+const VARIANTS = [
+  DEFAULT_VARIANT,
+  { name: "dark", colorScheme: "dark", language: null },
+  { name: "de", colorScheme: "light", language: "de" },
+  { name: "ja", colorScheme: "dark", language: "ja" },
+];
+
+/** `SCREENSHOT_VARIANTS=light,de` captures only those. */
+const selectedNames = process.env.SCREENSHOT_VARIANTS?.split(",");
+
+async function applyVariant(page, { colorScheme, language }) {
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate((tag) => window.setConteoLanguage(tag), language);
+}
+
+/** Saves screenshots/SIZE-VARIANT/NAME.png for each variant, and checks the screen's controls. */
 export async function captureScreen(page, name) {
-  await page.waitForTimeout(SETTLE_DURATION_MS);
-  const variant = test.info().project.name;
-  await page.screenshot({
-    path: path.join(OUTPUT_DIRECTORY, variant, `${name}.png`),
-  });
+  for (const variant of VARIANTS) {
+    if (selectedNames && !selectedNames.includes(variant.name)) continue;
+    await applyVariant(page, variant);
+    await page.waitForTimeout(SETTLE_DURATION_MS);
+    const directory = `${test.info().project.name}-${variant.name}`;
+    await page.screenshot({
+      path: path.join(OUTPUT_DIRECTORY, directory, `${name}.png`),
+    });
+  }
+  await applyVariant(page, DEFAULT_VARIANT);
+  expect.soft(await findInaccessibleControls(page), name).toEqual([]);
 }

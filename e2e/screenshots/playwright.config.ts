@@ -2,25 +2,22 @@ import { defineConfig } from "@playwright/test";
 
 import baseConfig from "../../playwright.config";
 
-const LARGE = { width: 390, height: 844 };
-const SMALL = { width: 360, height: 640 };
-
-function defineVariant(name, viewport, colorScheme, language) {
-  return {
-    name,
-    metadata: { language },
-    use: { viewport, colorScheme, deviceScaleFactor: 2 },
-  };
-}
-
 export default defineConfig({
   ...baseConfig,
   testDir: ".",
   testMatch: "*.screens.ts",
+  timeout: 600_000,
+  use: { ...baseConfig.use, deviceScaleFactor: 2 },
   projects: [
-    defineVariant("large-light", LARGE, "light"),
-    defineVariant("large-dark", LARGE, "dark"),
-    defineVariant("small-light", SMALL, "light"),
-    defineVariant("small-dark", SMALL, "dark"),
+    {
+      name: "large",
+      use: { viewport: { width: 390, height: 844 } },
+      metadata: { safeAreaInsets: { top: 47, bottom: 34 } },
+    },
+    {
+      name: "small",
+      use: { viewport: { width: 360, height: 640 } },
+      metadata: { safeAreaInsets: { top: 24, bottom: 14 } },
+    },
   ],
 });

@@ -52,6 +52,16 @@ export const test = base.extend({
     await provide(context);
   },
 
+  /** Leaves room for a status bar and a home indicator when the project has `safeAreaInsets`. */
+  page: async ({ page }, provide, { project }) => {
+    const insets = project.metadata.safeAreaInsets;
+    if (insets) {
+      const session = await page.context().newCDPSession(page);
+      await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
+    }
+    await provide(page);
+  },
+
   /** Returns a page on another phone, with storage of its own. */
   createDevice: async ({ browser, pageErrors }, provide) => {
     const contexts = [];
