@@ -4,7 +4,9 @@ import "intl-pluralrules";
 import { createInstance, type ParseKeys } from "i18next";
 import { initReactI18next } from "react-i18next";
 
-import { en } from "./locales/en";
+import type { Language } from "./languages";
+import en from "./locales/en.json";
+import { loadTranslation } from "./translations";
 
 declare module "i18next" {
   interface CustomTypeOptions {
@@ -24,3 +26,10 @@ void i18n.use(initReactI18next).init({
   // React renders strings as text, so values need no escaping.
   interpolation: { escapeValue: false },
 });
+
+export function setLanguage(language: Language): void {
+  if (!i18n.hasResourceBundle(language, "translation")) {
+    i18n.addResourceBundle(language, "translation", loadTranslation(language));
+  }
+  void i18n.changeLanguage(language);
+}

@@ -4,7 +4,7 @@ import { useLayoutEffect } from "react";
 
 import { languageSettingAtom } from "@/lib/settings/settings";
 
-import { i18n } from "./i18n";
+import { setLanguage } from "./i18n";
 import { matchLanguage } from "./languages";
 
 /** Keeps i18next on the chosen language, or on the device's when none is chosen. */
@@ -12,7 +12,5 @@ export function useAppLanguage(): void {
   const deviceTags = useLocales().map(({ languageTag }) => languageTag);
   const language =
     useAtomValue(languageSettingAtom) ?? matchLanguage(deviceTags);
-  useLayoutEffect(() => {
-    void i18n.changeLanguage(language);
-  }, [language]);
+  useLayoutEffect(() => setLanguage(language), [language]);
 }
