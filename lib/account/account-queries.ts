@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
 import { ApiError } from "@/lib/api/api-error";
 import { getData } from "@/lib/api/client";
+import { removeDraftsAtom } from "@/lib/crew/drafts";
 import { i18n } from "@/lib/i18n/i18n";
 
 import { accountAtom } from "./account";
@@ -56,6 +57,7 @@ export function useDeleteAccount(
   return useMutation({
     async mutationFn() {
       await scope.api.DELETE("/account");
+      scope.store.set(removeDraftsAtom);
       discardSession(scope);
     },
     onSuccess,

@@ -8,6 +8,7 @@ import {
   getDraftAtom,
   getPostBody,
   MAX_POST_LENGTH,
+  removeDraftsAtom,
   submitDraft,
   subtractSentDraft,
 } from "./drafts";
@@ -47,6 +48,11 @@ test("shows a draft to its own account only", () => {
   expect(store.get(getDraftAtom(BOARD)).text).toBe("");
   store.set(accountAtom, createAccount());
   expect(store.get(getDraftAtom(BOARD)).text).toBe("Hola");
+});
+
+test("removes a deleted account's drafts from storage", () => {
+  createStoreWithDraft().set(removeDraftsAtom);
+  expect(createStore().get(getDraftAtom(BOARD)).text).toBe("");
 });
 
 test.each([

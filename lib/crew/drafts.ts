@@ -45,6 +45,12 @@ const getAccountDraftsAtom = memoizeByKey((accountId) =>
   ),
 );
 
+/** Removes the signed-in account's drafts, for when the account is deleted. */
+export const removeDraftsAtom = atom(null, (get, set) => {
+  const accountId = get(accountAtom)?.id;
+  if (accountId) set(getAccountDraftsAtom(accountId), {});
+});
+
 const getDraftAtomByKey = memoizeByKey((feedKey): RecordAtom<Draft> => {
   const draftAtom = atom(
     (get) => {
