@@ -9,7 +9,7 @@ import { Text } from "@/components/ui/Text";
 import { useFormatters } from "@/lib/i18n/formatters";
 import type { Song } from "@/lib/library/song";
 import { getGridAtom } from "@/lib/library/song-layout";
-import { importToSlotAtom } from "@/lib/notes/loaded-slot";
+import { importToSlotAtom, loadFirstGridAtom } from "@/lib/notes/loaded-slot";
 import { fitNoteToSong, type NoteShift } from "@/lib/notes/note-alignment";
 import type { Note, NoteLayout } from "@/lib/notes/note-file";
 import { noteImportAtom } from "@/lib/notes/note-import";
@@ -47,6 +47,7 @@ export function ImportFooter({
         { slotNumber, name, importedFrom: note.title },
         layout,
       );
+      store.set(loadFirstGridAtom, song.id, slotNumber, note.style);
       store.set(noteImportAtom, (current) => ({
         fileName: current?.fileName ?? null,
         status: "saved",

@@ -1,7 +1,7 @@
 import { atom } from "jotai";
 import { z } from "zod";
 
-import type { Grid } from "@/lib/grid/grid";
+import type { DanceStyle, Grid } from "@/lib/grid/grid";
 import { replaceGrid } from "@/lib/grid/replace-grid";
 import {
   editLayoutAtom,
@@ -13,6 +13,7 @@ import {
   type SongLayout,
 } from "@/lib/library/song-layout";
 import { defineSongRecord } from "@/lib/library/song-records";
+import { updateSongAtom } from "@/lib/library/song-store";
 import { memoizeByKey } from "@/lib/storage/record-atom";
 
 import type { NoteLayout } from "./note-file";
@@ -123,5 +124,18 @@ export const loadSlotAtom = atom(
     }));
     set(getLoadedSlotNumberAtom(songId), slotNumber);
     set(getLoadedGridAtom(songId), grid);
+  },
+);
+
+/**
+ * Loads an imported slot if the song is a video link without a grid. Such a song has nothing to
+ * lose, no style of its own yet, and no way to reach its slots from tap mode.
+ */
+export const loadFirstGridAtom = atom(
+  null,
+  (get, set, songId: string, slotNumber: number, style: DanceStyle) => {
+    if (get(getGridAtom(songId))) return;
+    set(loadSlotAtom, songId, slotNumber, "keep");
+    set(updateSongAtom, songId, { style });
   },
 );

@@ -8,6 +8,7 @@ import {
   undoLayoutEditAtom,
 } from "@/lib/library/layout-history";
 import { addSongAtom, getLayoutAtom } from "@/lib/library/song-layout";
+import { getSongAtom } from "@/lib/library/song-store";
 import { mmkv } from "@/lib/storage/mmkv";
 import { createGrid } from "@/test-support/create-grid";
 import { createTestFormation } from "@/test-support/create-note";
@@ -18,6 +19,7 @@ import {
   getLoadedSlotAtom,
   hasFormationConflict,
   importToSlotAtom,
+  loadFirstGridAtom,
   loadSlotAtom,
   saveSlotAtom,
 } from "./loaded-slot";
@@ -153,4 +155,18 @@ describe("formations", () => {
       ),
     ).toBe(expected);
   });
+});
+
+test("a song without a grid takes an imported note's grid and style", () => {
+  store.set(getLayoutAtom(song.id), { ...layout, grid: null });
+  importLayout(1);
+  store.set(loadFirstGridAtom, song.id, 1, "salsa");
+  expect(getLayout().grid).toEqual(layout.grid);
+  expect(store.get(getSongAtom(song.id)).style).toBe("salsa");
+});
+
+test("a song with a grid keeps it when a note is imported", () => {
+  importLayout(1, { grid: createGrid({ bpm: 180 }) });
+  store.set(loadFirstGridAtom, song.id, 1, "salsa");
+  expect(getLayout().grid).toBe(layout.grid);
 });
