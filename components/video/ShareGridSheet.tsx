@@ -78,25 +78,27 @@ function ShareForm({
       title={t("video.share.title")}
       overline={song.title}
       footer={
-        <ShareButtons
-          isDisabled={!isOnline || otherHandle !== null}
-          isLoading={isPending}
-          onShare={
-            account?.hasAcceptedRules
-              ? shareGrid
-              : () => setIsShowingRules(true)
-          }
-          onWithdraw={ownGrid && (() => setWithdrawnGridId(ownGrid.id))}
-          onClose={onClose}
-        />
+        <>
+          <ShareNotice
+            error={error}
+            otherHandle={otherHandle}
+            ownUseCount={ownGrid?.useCount}
+          />
+          <ShareButtons
+            isDisabled={!isOnline || otherHandle !== null}
+            isLoading={isPending}
+            onShare={
+              account?.hasAcceptedRules
+                ? shareGrid
+                : () => setIsShowingRules(true)
+            }
+            onWithdraw={ownGrid && (() => setWithdrawnGridId(ownGrid.id))}
+            onClose={onClose}
+          />
+        </>
       }
       onClose={onClose}
     >
-      <ShareNotice
-        error={error}
-        otherHandle={otherHandle}
-        ownUseCount={ownGrid?.useCount}
-      />
       <ShareGridSummary grid={grid} />
     </Sheet>
   );
