@@ -73,6 +73,7 @@ export function AnalysisOptions({
             }))}
             value={song.style}
             onChange={switchStyle}
+            isInline
             style={styles.styleControl}
           />
         }
@@ -94,5 +95,5 @@ export function AnalysisOptions({
 }
 
 const styles = StyleSheet.create({
-  styleControl: { minWidth: 156, marginRight: -6 },
+  styleControl: { marginRight: -6 },
 });

@@ -47,6 +47,7 @@ export function CountingSettings(): ReactNode {
             }))}
             value={warningBeatCount}
             onChange={setWarningBeatCount}
+            isInline
             style={{ marginHorizontal: -9 }}
           />
         }

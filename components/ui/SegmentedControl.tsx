@@ -14,6 +14,8 @@ type SegmentedControlProps<Value> = {
   onChange: (value: Value) => void;
   /** "tab" when the segments switch between views, "radio" when they set a value. */
   role?: "radio" | "tab";
+  /** Set it beside other content. On a phone, growing segments would take the whole row. */
+  isInline?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 };
@@ -24,6 +26,7 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
   role = "radio",
+  isInline,
   disabled,
   style,
 }: SegmentedControlProps<Value>): ReactNode {
@@ -46,9 +49,15 @@ export function SegmentedControl<Value extends string | number>({
             }}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, !isInline && styles.growingSegment]}
           >
-            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+            <View
+              style={[
+                styles.thumb,
+                isInline && styles.inlineThumb,
+                isSelected && styles.selectedThumb,
+              ]}
+            >
               <Text
                 variant="bodySmallStrong"
                 color={isSelected ? "primary" : "textSecondary"}
@@ -74,12 +83,12 @@ const useStyles = createThemedStyles(({ colors, isDark }) =>
       backgroundColor: colors.surfaceMuted,
     },
     segment: {
-      flexGrow: 1,
       flexShrink: 1,
       minWidth: sizes.touchTarget,
       height: sizes.touchTarget,
       padding: 3,
     },
+    growingSegment: { flexGrow: 1 },
     thumb: {
       flex: 1,
       alignItems: "center",
@@ -89,6 +98,7 @@ const useStyles = createThemedStyles(({ colors, isDark }) =>
       borderWidth: 1,
       borderColor: "transparent",
     },
+    inlineThumb: { paddingHorizontal: spacing.sm },
     selectedThumb: {
       borderColor: colors.border,
       backgroundColor: isDark ? colors.background : colors.surface,

@@ -66,9 +66,11 @@ const useStyles = createThemedStyles(({ colors }) =>
     stepper: {
       flexDirection: "row",
       alignItems: "center",
+      // Not `flexGrow` on the value: on a phone, that makes the stepper take its whole row.
+      justifyContent: "space-between",
       borderRadius: radius.control,
       backgroundColor: colors.surfaceMuted,
     },
-    value: { flexGrow: 1, flexShrink: 1, minWidth: 40, alignItems: "center" },
+    value: { flexShrink: 1, minWidth: 40, alignItems: "center" },
   }),
 );

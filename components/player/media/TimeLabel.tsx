@@ -32,13 +32,16 @@ export function TimeLabel({ timeMs, maxTimeMs }: TimeLabelProps): ReactNode {
       >
         {formatDuration(maxTimeMs)}
       </Text>
-      <AnimatedTextInput
-        readOnly
-        tabIndex={-1}
-        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-        animatedProps={animatedProps}
-        style={[styles.time, styles.input]}
-      />
+      {/* On a phone, an absolute view's "100%" is the space around its parent, not the parent. */}
+      <View style={StyleSheet.absoluteFill}>
+        <AnimatedTextInput
+          readOnly
+          tabIndex={-1}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          animatedProps={animatedProps}
+          style={[styles.time, styles.input]}
+        />
+      </View>
     </View>
   );
 }
@@ -54,9 +57,8 @@ const useStyles = createThemedStyles(({ colors }) =>
     },
     widthGauge: { opacity: 0, paddingRight: 2 },
     input: {
-      position: "absolute",
-      width: "100%",
-      height: "100%",
+      flex: 1,
+      minWidth: 0,
       padding: 0,
       includeFontPadding: false,
     },

@@ -56,6 +56,7 @@ export function ClickCard(): ReactNode {
             }))}
             value={countInBeatCount}
             onChange={setCountInBeatCount}
+            isInline
           />
         }
       />
