@@ -1,4 +1,4 @@
-export type AnalysisErrorReason = "silent" | "noBeat";
+type AnalysisErrorReason = "silent" | "noBeat";
 
 /** The audio was read, and no grid can be made from it. */
 export class AnalysisError extends Error {

@@ -14,7 +14,7 @@ const AUDIBLE_ENERGY_RATIO = 1e-4;
 /** Silence kept on each side, so that the first note still has an onset. */
 const MARGIN_FRAME_COUNT = 8;
 
-export interface AudibleRange {
+interface AudibleRange {
   /** The range's features; its frame 0 is at `startMs` in the song. */
   features: AudioFeatures;
   startMs: number;

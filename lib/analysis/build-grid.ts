@@ -7,7 +7,7 @@ import { clampValue, sumRange } from "./statistics";
 /** Averaging a measure of eighths removes the frame rounding and keeps the band's drift. */
 const SMOOTHING_RADIUS = 4;
 
-export interface CountedEighths {
+interface CountedEighths {
   /** The time in the song of frame 0. */
   startMs: number;
   frames: number[];

@@ -25,7 +25,7 @@ export interface Chroma {
 }
 
 /** Gives the chroma of the window that starts at each of `eighthFrames`. */
-export type ChromaReader = (eighthFrames: number[]) => Promise<Chroma>;
+type ChromaReader = (eighthFrames: number[]) => Promise<Chroma>;
 
 interface BinRange {
   firstBin: number;

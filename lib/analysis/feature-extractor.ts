@@ -10,7 +10,7 @@ import { createFilterBank, type FilterBankOutput } from "./filter-bank";
 const BLOCK_SIZE = 128 * FRAME_SIZE;
 
 /** Reduces one song to its features without holding its samples. */
-export interface FeatureExtractor {
+interface FeatureExtractor {
   /** Takes the next chunk of mono audio at 22,050 Hz, of any length. */
   addSamples(monoSamples: Float32Array): void;
   /** Call once, after the last chunk. */

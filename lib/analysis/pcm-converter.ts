@@ -16,7 +16,7 @@ export interface ConvertedChunk {
  * Converts one song's consecutive chunks of interleaved 44.1 kHz stereo. A chunk has any
  * whole number of samples. Both methods give the same mono signal for the same audio.
  */
-export interface PcmConverter {
+interface PcmConverter {
   /** Takes a decoder chunk. Samples outside -1 to 1 are clipped. */
   convertSamples(samples: Float32Array): ConvertedChunk;
   /** Takes bytes of the WAV copy's data, and returns their mono samples. */
