@@ -9,6 +9,7 @@ from conteo.crews.membership import leave_all_crews
 from conteo.crews.models import Attachment
 from conteo.errors import ApiError
 from conteo.object_store import ObjectStore
+from conteo.realtime.notifications import publish_user_changed
 
 logger = structlog.get_logger()
 
@@ -18,6 +19,7 @@ async def commit_user_deletion(
 ) -> None:
     """Foreign keys cascade to the rest: passkeys, posts, grids and blocks."""
     await leave_all_crews(session, user)
+    await publish_user_changed(session, user.id)
     await revoke_auth_sessions(session, col(AuthSession.user_id) == user.id)
     attachments = await session.exec(select(Attachment).where(Attachment.uploader_id == user.id))
     await session.exec(delete(User).where(col(User.id) == user.id))

@@ -10,12 +10,14 @@ from conteo.locales import LanguageTag, Locale
 from conteo.schemas import MAX_INTEGER, ApiModel, Line
 
 HANDLE_PATTERN = re.compile(r"[\w.-]{3,24}")
+# The Hangul fillers count as letters, but draw nothing.
+INVISIBLE_LETTER = re.compile(r"[\u115f\u1160]")
 HANDLE_RULE = "3 to 24 letters, digits, underscores, periods or hyphens"
 
 
 def normalize_handle(text: str) -> str:
     handle = unicodedata.normalize("NFKC", text).removeprefix("@")
-    if not HANDLE_PATTERN.fullmatch(handle):
+    if not HANDLE_PATTERN.fullmatch(handle) or INVISIBLE_LETTER.search(handle):
         raise ValueError(f"must be {HANDLE_RULE}")
     return handle
 

@@ -12,7 +12,6 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from conteo.accounts.models import User
 from conteo.auth.dependencies import create_unauthorized_error
 from conteo.clock import get_now
-from conteo.crews.access import SELECT_USER_CREWS
 from conteo.crews.attachment_routes import AttachmentId
 from conteo.crews.attachments import create_note_response
 from conteo.crews.models import Attachment, Post
@@ -24,7 +23,7 @@ from conteo.moderation.block_routes import UserId
 from conteo.moderation.models import Report, ReportStatus
 from conteo.moderation.schemas import AdminReport
 from conteo.moderation.targets import lock_target, set_target_hidden
-from conteo.realtime.notifications import CrewChanged, publish_notification
+from conteo.realtime.notifications import publish_user_changed
 from conteo.schemas import MAX_INTEGER
 
 REPORT_PAGE_SIZE = 100
@@ -71,8 +70,7 @@ async def set_user_suspended(session: AsyncSession, user_id: UUID, is_suspended:
     if user is None:
         raise ApiError(ErrorCode.NOT_FOUND, "userId names no user.")
     user.suspended_at = get_now() if is_suspended else None
-    for crew in await session.exec(SELECT_USER_CREWS, params={"user_id": user.id}):
-        await publish_notification(session, CrewChanged(crew_id=crew.id))
+    await publish_user_changed(session, user.id)
 
 
 @router.get("/reports")

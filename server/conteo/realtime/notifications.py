@@ -7,10 +7,10 @@ from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import BaseModel, Field, TypeAdapter
-from sqlmodel import func, select
+from sqlmodel import func, select, union
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from conteo.crews.models import Post
+from conteo.crews.models import Membership, Post
 
 CHANNEL = "realtime"
 
@@ -62,3 +62,13 @@ async def publish_post_hidden(session: AsyncSession, post: Post) -> None:
         crew_id=post.crew_id, post_id=post.id, author_id=post.author_id, thread_key=post.thread_key
     )
     await publish_notification(session, notification)
+
+
+async def publish_user_changed(session: AsyncSession, user_id: UUID) -> None:
+    """Notifies every crew that shows the user: as a member, or by the posts that they left."""
+    crews = union(
+        select(Membership.crew_id).where(Membership.user_id == user_id),
+        select(Post.crew_id).where(Post.author_id == user_id),
+    ).subquery()
+    for crew_id in await session.exec(select(crews.c.crew_id)):
+        await publish_notification(session, CrewChanged(crew_id=crew_id))

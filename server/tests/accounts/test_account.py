@@ -25,7 +25,9 @@ def test_handle_is_normalized_and_stored(client, user, typed_handle, expected_ha
     assert client.get("/account", headers=user.headers).json()["handle"] == expected_handle
 
 
-@pytest.mark.parametrize("handle", ["", "ab", "x" * 25, "ana maria", "<b>ana", "an\u200ba"])
+@pytest.mark.parametrize(
+    "handle", ["", "ab", "x" * 25, "ana maria", "<b>ana", "an\u200ba", "\u3164" * 3]
+)
 def test_malformed_handle_is_refused(client, user, handle):
     assert set_handle(client, user, handle).json()["errorCode"] == "invalid_request"
 

@@ -2,11 +2,7 @@ from sqlmodel import select
 
 from conteo.crews.models import Crew
 from tests.support.concurrency import run_concurrently
-from tests.support.crews import create_reports, list_grids, share_grid
-
-
-def delete_account(client, user):
-    client.delete("/account", headers=user.headers).raise_for_status()
+from tests.support.crews import create_reports, delete_account, list_grids, share_grid
 
 
 def test_longest_standing_member_takes_over(client, crew, owner, member, user):

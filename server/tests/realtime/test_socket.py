@@ -19,6 +19,7 @@ from tests.support.crews import (
     block_user,
     create_crew,
     create_reports,
+    delete_account,
     suspend_user,
 )
 
@@ -88,6 +89,18 @@ def test_restored_post_sends_crew_changed(client, crew, owner, member, reporters
     report, *_ = create_reports(client, reporters, "post", crew.create_post(member)["id"])
     with crew.open_socket(owner) as socket:
         client.post(f"/admin/reports/{report['id']}/dismiss", headers=ADMIN_HEADERS)
+        assert receive_message(socket) == {"type": "crew.changed"}
+
+
+@pytest.mark.parametrize("remove_author", [suspend_user, delete_account])
+def test_removal_of_former_members_posts_sends_crew_changed(
+    client, crew, owner, member, remove_author
+):
+    crew.create_post(member)
+    crew.send(member, "DELETE", "/membership")
+    with crew.open_socket(owner) as socket:
+        remove_author(client, member)
+        crew.create_post(owner)
         assert receive_message(socket) == {"type": "crew.changed"}
 
 

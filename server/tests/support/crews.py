@@ -112,3 +112,7 @@ def block_user(client, blocker, blocked):
 
 def suspend_user(client, user):
     client.put(f"/admin/users/{user.id}/suspension", headers=ADMIN_HEADERS).raise_for_status()
+
+
+def delete_account(client, user):
+    client.delete("/account", headers=user.headers).raise_for_status()
