@@ -20,6 +20,7 @@ import type { TapAlong } from "@/lib/video/use-tap-along";
 
 /** The rest of the screen, with one row of the grid, takes this much of the window's height. */
 const RESERVED_HEIGHT = 650;
+const MIN_PAD_HEIGHT = 124;
 const MAX_PAD_HEIGHT = 220;
 
 type PadState = "start" | "paused" | "first" | "counting" | "along";
@@ -53,7 +54,7 @@ export function TapControls({
   const styles = useStyles();
   const padState = usePadState(session);
   const spareHeight = Math.max(
-    0,
+    MIN_PAD_HEIGHT,
     useWindowDimensions().height - RESERVED_HEIGHT,
   );
   const saveLabel =
@@ -70,7 +71,7 @@ export function TapControls({
           tapCount={session.tapTimesMs.length}
           maxTapCount={MAX_TAP_COUNT}
           onTap={recordTap}
-          style={{ height: Math.min(spareHeight, MAX_PAD_HEIGHT) }}
+          style={{ minHeight: Math.min(spareHeight, MAX_PAD_HEIGHT) }}
         />
       </TutorialTarget>
       <View style={styles.row}>
