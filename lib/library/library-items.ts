@@ -1,6 +1,6 @@
 import { atom } from "jotai";
 
-import { getIsSongLockedAtom, isProAtom } from "@/lib/plan/plan-store";
+import { isProAtom } from "@/lib/plan/plan-store";
 
 import { createTitleMatcher, foldSearchText } from "./song-search";
 import {
@@ -37,10 +37,7 @@ const resumeSongIdAtom = atom(
   (get) =>
     get(songIndexAtom)
       .slice(0, MAX_RESUME_CANDIDATE_COUNT)
-      .find(
-        ({ id }) =>
-          get(getSongAtom(id))?.lastPlayedAt && !get(getIsSongLockedAtom(id)),
-      )?.id,
+      .find(({ id }) => get(getSongAtom(id))?.lastPlayedAt)?.id,
 );
 
 const searchIndexAtom = atom((get) =>

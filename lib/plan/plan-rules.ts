@@ -40,12 +40,29 @@ export function getCountedSongIds(songIndex: SongIndexEntry[]): string[] {
   return songIndex.filter(({ isSample }) => !isSample).map(({ id }) => id);
 }
 
-/** `songIndex` must be ordered with the most recently played song first. */
+/**
+ * Returns the songs that stay open on the free plan: the most recently played, then the newest
+ * unplayed. `songIds` are in index order. It stops at the limit, so start-up reads few summaries.
+ */
+function selectOpenSongIds(
+  songIds: string[],
+  isPlayed: (songId: string) => boolean,
+): string[] {
+  const playedIds: string[] = [];
+  const unplayedIds: string[] = [];
+  for (const songId of songIds) {
+    if (playedIds.length === FREE_SONG_LIMIT) break;
+    (isPlayed(songId) ? playedIds : unplayedIds).push(songId);
+  }
+  return [...playedIds, ...unplayedIds].slice(0, FREE_SONG_LIMIT);
+}
+
+/** Applies to the free plan. `songIndex` has the most recently played or added song first. */
 export function getLockedSongIds(
   songIndex: SongIndexEntry[],
-  isPro: boolean,
+  isPlayed: (songId: string) => boolean,
 ): Set<string> {
-  return new Set(
-    isPro ? [] : getCountedSongIds(songIndex).slice(FREE_SONG_LIMIT),
-  );
+  const songIds = getCountedSongIds(songIndex);
+  const openSongIds = selectOpenSongIds(songIds, isPlayed);
+  return new Set(songIds.filter((songId) => !openSongIds.includes(songId)));
 }

@@ -37,6 +37,13 @@ describe("locks", () => {
     expect(listLockedSongIds(store)).toEqual(["b", "d", "f"]);
   });
 
+  test("locks a newer song that was never played before a played one", () => {
+    const store = createStoreWithSongs();
+    ["e", "a", "c"].forEach((id) => store.set(markSongPlayedAtom, id));
+    store.set(putSongFirstAtom, createSong({ id: "b", lastPlayedAt: null }));
+    expect(listLockedSongIds(store)).toEqual(["b", "d", "f"]);
+  });
+
   test("clears the locks with Pro", () => {
     const store = createStoreWithSongs();
     store.set(storeEntitlementAtom, ACTIVE);

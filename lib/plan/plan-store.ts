@@ -2,7 +2,7 @@ import { atom } from "jotai";
 import { atomWithLazy } from "jotai/utils";
 import { z } from "zod";
 
-import { songIndexAtom } from "@/lib/library/song-store";
+import { getSongAtom, songIndexAtom } from "@/lib/library/song-store";
 import { createRecordAtom, memoizeByKey } from "@/lib/storage/record-atom";
 
 import { entitlementSchema, selectProEntitlement } from "./entitlement";
@@ -74,7 +74,11 @@ export const planUsageAtom = atom((get): PlanUsage => ({
 }));
 
 const lockedSongIdsAtom = atom((get) =>
-  getLockedSongIds(get(songIndexAtom), get(isProAtom)),
+  get(isProAtom)
+    ? new Set<string>()
+    : getLockedSongIds(get(songIndexAtom), (songId) =>
+        Boolean(get(getSongAtom(songId))?.lastPlayedAt),
+      ),
 );
 
 export const getIsSongLockedAtom = memoizeByKey((songId) =>
