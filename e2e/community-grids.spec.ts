@@ -7,8 +7,9 @@ import {
 } from "./support/account";
 import { waitForPlayer } from "./support/library";
 import { getRow, getSheet, readSongRecord, writeMemo } from "./support/notes";
+import { createPlayableSongRecords, getPaywall } from "./support/plan";
 import { getButton } from "./support/player";
-import { expect, test } from "./support/test";
+import { expect, seedRecords, test } from "./support/test";
 import {
   chooseFromPlayerMenu,
   createVideoId,
@@ -157,4 +158,24 @@ test("returns to the Share grid sheet after sign-in", async ({ page }) => {
   await signIn(page, createIdentity());
   const sheet = getSheet(page, "Share grid");
   await expect(getButton(sheet, "Share grid")).toBeEnabled();
+});
+
+test("a community grid does not replace the grid of a locked song", async ({
+  page,
+}) => {
+  const videoId = createVideoId();
+  const { author } = await publishGrid(videoId, "marisol");
+  const records = createPlayableSongRecords(["A", "B", "C", "Locked"]);
+  Object.assign(records["song:song-3:summary"], {
+    media: { type: "videoLink", videoId },
+    fingerprint: videoId,
+  });
+  await seedRecords(page, records);
+  await seedSession(page, await createUser());
+  await pasteVideoLink(page, videoId);
+  await getButton(page, `Use the grid by @${author.handle}`).click();
+  await expect(getPaywall(page)).toBeVisible();
+  expect(await readSongRecord(page, "song-3", "grid")).toEqual(
+    records["song:song-3:grid"],
+  );
 });

@@ -6,6 +6,7 @@ import { useErrorMessage } from "@/lib/api/use-error-message";
 import { songsByFingerprintAtom } from "@/lib/crew/crew-songs";
 import type { Song } from "@/lib/library/song";
 import { useNoteAction } from "@/lib/notes/use-note-action";
+import { getIsSongLockedAtom } from "@/lib/plan/plan-store";
 import { usePlanGate } from "@/lib/plan/use-plan-gate";
 import { goBack } from "@/lib/ui/navigation";
 import { toastAtom } from "@/lib/ui/toast";
@@ -38,15 +39,17 @@ function showPlayer(songId: string): void {
 export function useAddVideo(videoId: string): AddVideo {
   const { t } = useTranslation();
   const store = useStore();
-  const { requireAllowance } = usePlanGate();
+  const { requireAllowance, openPaywall } = usePlanGate();
   const getErrorMessage = useErrorMessage();
   const copyGrid = useCopyGrid();
   const song = useAtomValue(songsByFingerprintAtom).get(videoId);
   const runAction = useNoteAction(song?.id ?? "");
 
   function requireSongAllowance(proceed: () => void): void {
-    if (song) proceed();
-    else requireAllowance("addVideo", proceed);
+    if (!song) requireAllowance("addVideo", proceed);
+    else if (store.get(getIsSongLockedAtom(song.id)))
+      openPaywall("lockedSong", proceed);
+    else proceed();
   }
 
   /** Reads the Library again, so that a double tap adds one song. */
