@@ -65,7 +65,7 @@ function tapTempo({ tapCount, gapMs, speed = 1, startMs }) {
   const pad = screen.getByRole("button", { name: "Tap the tempo" });
   for (let index = 0; index < tapCount; index++) {
     playback.getSongTimeMs.mockReturnValue(startMs + index * gapMs * speed);
-    fireEvent(pad, "pressIn", { timeStamp: index * gapMs });
+    fireEvent(pad, "responderStart", { timeStamp: index * gapMs });
   }
 }
 

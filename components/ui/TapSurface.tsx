@@ -10,7 +10,7 @@ import { Rings } from "./Rings";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-/** TalkBack activates a control without a touch, so it fires no onPressIn. */
+/** TalkBack activates a control without a touch, so it fires no responder event. */
 const ACCESSIBILITY_ACTIONS = [{ name: "activate" }];
 
 type TapSurfaceProps = {
@@ -42,7 +42,8 @@ export function TapSurface({
       label={label}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={({ timeStamp }) => onTap(timeStamp)}
-      onPressIn={({ timeStamp }) => onTap(timeStamp)}
+      // Unlike onPressIn, this has no delay and also reports a second finger.
+      onResponderStart={({ timeStamp }) => onTap(timeStamp)}
       style={[styles.pad, style]}
     >
       <Rings color={colors.black} opacity={0.1} radii={[175, 135, 90]} />

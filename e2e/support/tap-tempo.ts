@@ -1,16 +1,11 @@
 const TAP_COUNT = 4;
-/** react-native-web reports a press-in from a 50 ms timer, which must fire before the release. */
-const HOLD_DURATION_MS = 60;
 
-async function dispatchTap(element, { timeStamp, holdDurationMs }) {
-  const dispatchMouseEvent = (type) => {
+function dispatchTap(element, timeStamp) {
+  for (const type of ["mousedown", "mouseup"]) {
     const event = new MouseEvent(type, { bubbles: true });
     Object.defineProperty(event, "timeStamp", { value: timeStamp });
     element.dispatchEvent(event);
-  };
-  dispatchMouseEvent("mousedown");
-  await new Promise((resolve) => setTimeout(resolve, holdDurationMs));
-  dispatchMouseEvent("mouseup");
+  }
 }
 
 /**
@@ -22,9 +17,6 @@ export async function tapTempo(page, bpm) {
   const startMs = await page.evaluate(() => performance.now());
   for (let tapIndex = 0; tapIndex < TAP_COUNT; tapIndex++) {
     const timeStamp = startMs + (tapIndex * 60_000) / bpm;
-    await pad.evaluate(dispatchTap, {
-      timeStamp,
-      holdDurationMs: HOLD_DURATION_MS,
-    });
+    await pad.evaluate(dispatchTap, timeStamp);
   }
 }

@@ -5,9 +5,6 @@ import { openAddSheet, waitForPlayer } from "./library";
 import { getButton } from "./player";
 import { expect } from "./test";
 
-/** react-native-web reports a press-in from a 50 ms timer, which must fire before the release. */
-const HOLD_DURATION_MS = 60;
-
 /** Tests share one database, so each video is unique. See iframe-api-mock.js for the prefixes. */
 export function createVideoId(prefix = "v") {
   return `${prefix}_${randomUUID().replaceAll("-", "")}`.slice(0, 11);
@@ -81,7 +78,7 @@ export async function playVideo(page) {
     .toBeGreaterThan(startMs + 1000);
 }
 
-async function dispatchTaps(pad, { gapsMs, holdDurationMs }) {
+async function dispatchTaps(pad, gapsMs) {
   const player = document.querySelector("iframe").contentWindow.mockPlayer;
   const getRealNowMs = Date.now;
   let nowMs = getRealNowMs();
@@ -102,7 +99,6 @@ async function dispatchTaps(pad, { gapsMs, holdDurationMs }) {
     nowMs += gapMs;
     tapTimesMs.push(await waitForStatus());
     pad.dispatchEvent(new MouseEvent("mousedown", { bubbles: true }));
-    await new Promise((resolve) => setTimeout(resolve, holdDurationMs));
     pad.dispatchEvent(new MouseEvent("mouseup", { bubbles: true }));
   }
   const offsetMs = nowMs - getRealNowMs();
@@ -118,9 +114,7 @@ export function tapAlong(page, { bpm, tapCount, missedIndices = [] }) {
   const gapsMs = Array.from({ length: tapCount }, (_, index) =>
     Math.round(((missedIndices.includes(index) ? 2 : 1) * 60_000) / bpm),
   );
-  return getButton(page, "Tap pad").evaluate(
-    dispatchTaps,
-    { gapsMs, holdDurationMs: HOLD_DURATION_MS },
-    { timeout: 120_000 },
-  );
+  return getButton(page, "Tap pad").evaluate(dispatchTaps, gapsMs, {
+    timeout: 120_000,
+  });
 }
