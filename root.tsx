@@ -18,22 +18,29 @@ void SplashScreen.preventAutoHideAsync();
 export function Root({ services }: { services: Services }): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isReady = areFontsLoaded || fontError !== null;
-  useAppLanguage();
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
 
-  if (!isReady) return null;
   return (
     <ServicesContext value={services}>
-      <GestureHandlerRootView>
-        <KeyboardProvider>
-          <AppThemeProvider>
-            <ExpoRoot context={routeContext} />
-          </AppThemeProvider>
-        </KeyboardProvider>
-      </GestureHandlerRootView>
+      <LanguageSync />
+      {isReady && (
+        <GestureHandlerRootView>
+          <KeyboardProvider>
+            <AppThemeProvider>
+              <ExpoRoot context={routeContext} />
+            </AppThemeProvider>
+          </KeyboardProvider>
+        </GestureHandlerRootView>
+      )}
     </ServicesContext>
   );
+}
+
+/** Separate from `Root`, because `ExpoRoot` remounts every screen when it renders again. */
+function LanguageSync(): ReactNode {
+  useAppLanguage();
+  return null;
 }
