@@ -71,6 +71,7 @@ test("a sample is deleted after confirmation, and can be brought back", async ({
   await page
     .getByRole("button", { name: "Try sample songs, Luna de Papel" })
     .click();
+  await expect(page.getByRole("status")).toContainText("Luna de Papel");
   await expect(sample).toBeVisible();
 });
 

@@ -13,6 +13,7 @@ import {
 import { useAddSongFile } from "@/lib/library/use-add-song-file";
 import { usePickNoteFile } from "@/lib/notes/use-open-note";
 import { icons } from "@/lib/theme/icons";
+import { toastAtom } from "@/lib/ui/toast";
 
 export function AddSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -20,10 +21,18 @@ export function AddSheet({ onClose }: { onClose: () => void }): ReactNode {
   const pickNoteFile = usePickNoteFile();
   const missingSamples = useAtomValue(missingSamplesAtom);
   const addMissingSamples = useSetAtom(addMissingSamplesAtom);
+  const showToast = useSetAtom(toastAtom);
+  const sampleTitles = missingSamples.map(({ title }) => title).join(" · ");
 
   function closeAndRun(action: () => void): void {
     onClose();
     action();
+  }
+
+  // Samples are listed last, so in a long Library they appear out of view.
+  function addSamples(): void {
+    addMissingSamples();
+    showToast({ message: sampleTitles });
   }
 
   return (
@@ -56,10 +65,10 @@ export function AddSheet({ onClose }: { onClose: () => void }): ReactNode {
         {missingSamples.length > 0 && (
           <ListRow
             title={t("library.add.samples")}
-            subtitle={missingSamples.map(({ title }) => title).join(" · ")}
+            subtitle={sampleTitles}
             icon={icons.playCircle}
             tint="amber"
-            onPress={() => closeAndRun(addMissingSamples)}
+            onPress={() => closeAndRun(addSamples)}
           />
         )}
       </ListCard>
