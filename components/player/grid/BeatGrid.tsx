@@ -23,6 +23,8 @@ import { useFollowCursor } from "./use-follow-cursor";
 
 /** The rows kept mounted, in viewport heights. */
 const WINDOW_SIZE = 3;
+/** Rows mounted in one task. A longer task would hold up the count. */
+const ROW_BATCH_SIZE = 2;
 
 type BeatGridProps = {
   /** Beats that show a diamond. Keep the set's identity between renders. */
@@ -112,6 +114,7 @@ function BarList({
       }
       ListFooterComponent={<View style={styles.padding} />}
       initialNumToRender={8}
+      maxToRenderPerBatch={ROW_BATCH_SIZE}
       windowSize={WINDOW_SIZE}
       // The loop's frame overflows the header, which Android would otherwise detach.
       removeClippedSubviews={false}
