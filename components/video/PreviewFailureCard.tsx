@@ -22,13 +22,18 @@ export function PreviewFailureCard({
   const isTooLong = failure === "tooLong";
   const isPermanent = isTooLong || isPermanentFailure(failure);
   const isOffline = failure === "videoOffline";
-  const key = isTooLong
-    ? "video.preview.tooLong"
-    : (`player.failure.${failure}` as const);
   return (
     <StateCard
-      title={t(`${key}.title`)}
-      body={t(`${key}.body`, { hours: MAX_VIDEO_DURATION_HOURS })}
+      title={
+        isTooLong
+          ? t("video.preview.tooLong.title")
+          : t(`player.failure.${failure}.title`)
+      }
+      body={
+        isTooLong
+          ? t("video.preview.tooLong.body", { hours: MAX_VIDEO_DURATION_HOURS })
+          : t(`player.failure.${failure}.body`)
+      }
       icon={isOffline ? icons.offline : icons.videoOff}
       tint={isOffline ? "warning" : "danger"}
       onRetry={isPermanent ? undefined : onRetry}
