@@ -7,7 +7,7 @@ import { API_URL, APP_URL } from "./support/urls";
 
 const APP_FILE_PATTERN = /^\/($|_expo\/|assets\/|favicon)/;
 
-/** Returns a growing set with one line for each distinct thing that the page sends. */
+/** Returns a growing set with one line for each distinct message that the page sends. */
 function recordTraffic(page) {
   const traffic = new Set();
   page.context().on("request", (request) => {

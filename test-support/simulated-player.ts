@@ -32,7 +32,7 @@ export function createSimulatedPlayer(
   }
 
   let lastDeliveryMs = 0;
-  function report() {
+  function reportStatus() {
     const status = { state, rate, positionMs: getPositionMs() };
     const latencyMs =
       REPORT_LATENCIES_MS[reportCount++ % REPORT_LATENCIES_MS.length];
@@ -43,17 +43,17 @@ export function createSimulatedPlayer(
     }, lastDeliveryMs - Date.now());
   }
 
-  function change(nextState, positionMs = getPositionMs()) {
+  function changeState(nextState, positionMs = getPositionMs()) {
     state = nextState;
     anchorMs = positionMs;
     movingSinceMs = Date.now() + startupMs;
-    report();
+    reportStatus();
   }
 
   const interval = setInterval(() => {
     if (state !== "playing") return;
-    if (getPositionMs() >= getDurationMs(source.uri)) change("ended");
-    else report();
+    if (getPositionMs() >= getDurationMs(source.uri)) changeState("ended");
+    else reportStatus();
   }, reportIntervalMs);
 
   return {
@@ -62,7 +62,7 @@ export function createSimulatedPlayer(
     getState: () => state,
     getRate: () => rate,
     /** Changes the state from outside the app, as the lock screen or a slow network does. */
-    change,
+    change: changeState,
     fail: listener.onError,
 
     async load(nextSource, positionMs) {
@@ -70,10 +70,10 @@ export function createSimulatedPlayer(
       state = "paused";
       anchorMs = positionMs;
     },
-    play: () => state === "paused" && change("playing"),
-    pause: () => change("paused"),
+    play: () => state === "paused" && changeState("playing"),
+    pause: () => changeState("paused"),
     seek: (positionMs) =>
-      change(state === "ended" ? "paused" : state, positionMs),
+      changeState(state === "ended" ? "paused" : state, positionMs),
     async setRate(requestedRate) {
       anchorMs = getPositionMs();
       movingSinceMs = Math.max(movingSinceMs, Date.now());

@@ -99,7 +99,7 @@ async function renderPlayer({ positionMs = 0, loop = null, memos = [] } = {}) {
   return { store, onRender };
 }
 
-async function play() {
+async function startPlayback() {
   fireEvent.press(screen.getByRole("button", { name: "Play" }));
   await advanceFrames(300);
 }
@@ -126,7 +126,7 @@ afterEach(() => jest.useRealTimers());
 
 test("each beat of a 60-minute song renders only the count card and at most two rows, once", async () => {
   const { onRender } = await renderPlayer({ positionMs: 11_000 });
-  await play();
+  await startPlayback();
   for (const { sections, rowCount } of await recordBeats(onRender, 12)) {
     expect(sections).toEqual(["card", "grid"]);
     expect(rowCount).toBeLessThanOrEqual(2);
@@ -139,7 +139,7 @@ test("a loop's wrap renders at most two rows", async () => {
     positionMs: 15_000,
     loop: { startMs: 0, endMs: 16_000 },
   });
-  await play();
+  await startPlayback();
   const beats = await recordBeats(onRender, 3);
   expect(beats.map(({ rowCount }) => rowCount)).toEqual([1, 2, 1]);
 });
@@ -169,7 +169,7 @@ test("a cell announces its memo, and offers its menu to a screen reader", async 
 test("vibrates on the 1 only", async () => {
   const { store } = await renderPlayer({ positionMs: 3000 });
   act(() => store.set(isHapticCountOnAtom, true));
-  await play();
+  await startPlayback();
   await advanceFrames(2000);
   expect(impactAsync).toHaveBeenCalledTimes(1);
 });

@@ -55,6 +55,5 @@ export const formationSchema = z
   );
 
 export type Dancer = z.infer<typeof dancerSchema>;
-export type DancerPosition = z.infer<typeof positionSchema>;
 export type Keyframe = z.infer<typeof keyframeSchema>;
 export type Formation = z.infer<typeof formationSchema>;

@@ -10,7 +10,7 @@ const FRAGMENTED = "-movflags empty_moov";
 const KEY = "0".repeat(32);
 const ENCRYPTED = `-encryption_scheme cenc-aes-ctr -encryption_key ${KEY} -encryption_kid ${KEY}`;
 
-function encode(options) {
+function encodeFile(options) {
   return execFileSync("ffmpeg", `-v error ${options} -`.split(" "));
 }
 
@@ -27,7 +27,7 @@ test.each([
   ["MOV video", `${AUDIO_INPUT} ${VIDEO_INPUT} -f mov`, true, false],
   ["encrypted audio", `${AUDIO_INPUT} ${ENCRYPTED} -f mp4`, false, true],
 ])("recognizes %s", async (_name, options, hasVideo, isProtected) => {
-  expect(await readProperties(encode(`${options} ${FRAGMENTED}`))).toEqual({
+  expect(await readProperties(encodeFile(`${options} ${FRAGMENTED}`))).toEqual({
     hasVideo,
     isProtected,
   });
@@ -35,15 +35,15 @@ test.each([
 
 test("skips a box with a 64-bit size", async () => {
   const largeBox = Buffer.from("000000016d6461740000000000000011ff", "hex");
-  const movie = encode(`${AUDIO_INPUT} -f mp4 ${FRAGMENTED}`);
+  const movie = encodeFile(`${AUDIO_INPUT} -f mp4 ${FRAGMENTED}`);
   expect(await readProperties(Buffer.concat([largeBox, movie]))).not.toBeNull();
 });
 
 test("returns null for another container", async () => {
-  expect(await readProperties(encode(`${AUDIO_INPUT} -f wav`))).toBeNull();
+  expect(await readProperties(encodeFile(`${AUDIO_INPUT} -f wav`))).toBeNull();
 });
 
 test("returns null for a truncated movie header", async () => {
-  const movie = encode(`${AUDIO_INPUT} -f mp4 ${FRAGMENTED}`);
+  const movie = encodeFile(`${AUDIO_INPUT} -f mp4 ${FRAGMENTED}`);
   expect(await readProperties(movie.subarray(0, 100))).toBeNull();
 });

@@ -33,7 +33,6 @@ export const songSchema = z.object({
   gridSummary: gridSummarySchema.nullable(),
 });
 
-export type SongMedia = z.infer<typeof songMediaSchema>;
 export type GridSummary = z.infer<typeof gridSummarySchema>;
 export type Song = z.infer<typeof songSchema>;
 

@@ -29,7 +29,7 @@ export function useReanalysis(song: Song): Reanalysis {
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  async function start(request: ReanalysisRequest): Promise<void> {
+  async function startReanalysis(request: ReanalysisRequest): Promise<void> {
     controllerRef.current?.abort();
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
@@ -55,10 +55,10 @@ export function useReanalysis(song: Song): Reanalysis {
     setProgress(null);
   }
 
-  function cancel(): void {
+  function cancelReanalysis(): void {
     controllerRef.current?.abort();
     setProgress(null);
   }
 
-  return { progress, start, cancel };
+  return { progress, start: startReanalysis, cancel: cancelReanalysis };
 }

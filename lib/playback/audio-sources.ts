@@ -60,12 +60,12 @@ export function createAudioSources(
   let cleanCopy: StoredFile | undefined;
 
   /** The system may purge the cache at any time. */
-  async function exists(file: StoredFile): Promise<boolean> {
+  async function hasFile(file: StoredFile): Promise<boolean> {
     return (await fileStore.getByteCount(file)) !== null;
   }
 
   async function getFile(loop: TimeRange | null): Promise<StoredFile> {
-    if (!cleanCopy || !(await exists(cleanCopy))) {
+    if (!cleanCopy || !(await hasFile(cleanCopy))) {
       cleanCopy = await ensurePlaybackCopy(services, song, {
         signal,
         onProgress,
@@ -79,19 +79,19 @@ export function createAudioSources(
     if (
       previous?.clickTrack === clickTrack &&
       isSameRange(previous.loop, loop) &&
-      (await exists(previous.file))
+      (await hasFile(previous.file))
     ) {
       return previous.file;
     }
-    const file = await render(cleanCopy, loop, clickTrack);
+    const file = await renderSource(cleanCopy, loop, clickTrack);
     if (previous) unusedFiles.push(previous.file);
     renditions.set(kind, { loop, clickTrack, file });
-    if (signal.aborted) release();
+    if (signal.aborted) releaseSources();
     else await trimAudioCache(fileStore, song.id);
     return file;
   }
 
-  async function render(
+  async function renderSource(
     source: StoredFile,
     loop: TimeRange | null,
     clickTrack: ClickTrack | null,
@@ -118,7 +118,7 @@ export function createAudioSources(
     for (const file of unusedFiles.splice(0)) void fileStore.removeFile(file);
   }
 
-  function release(): void {
+  function releaseSources(): void {
     abortController.abort();
     for (const { file } of renditions.values()) unusedFiles.push(file);
     renditions.clear();
@@ -127,7 +127,7 @@ export function createAudioSources(
 
   return {
     discardUnused,
-    release,
+    release: releaseSources,
     prepare: async (loop) => ({
       uri: await fileStore.getUri(await getFile(loop).catch(throwMediaError)),
       title: song.title,

@@ -16,7 +16,7 @@ function createClock(timeMs, overrides = {}) {
   };
 }
 
-function report(clock, nowMs, positionMs, status = {}) {
+function reportPosition(clock, nowMs, positionMs, status = {}) {
   return applyStatus(clock, nowMs, {
     state: "playing",
     rate: 1,
@@ -29,7 +29,7 @@ function report(clock, nowMs, positionMs, status = {}) {
 function listShownTimes(initialClock, positionsMs) {
   let clock = initialClock;
   return positionsMs.flatMap((positionMs, index) => {
-    clock = report(clock, index * 50, positionMs);
+    clock = reportPosition(clock, index * 50, positionMs);
     return Array.from({ length: 50 }, (_, offsetMs) =>
       getHeardTimeMs(clock, index * 50 + offsetMs),
     );
@@ -38,7 +38,7 @@ function listShownTimes(initialClock, positionsMs) {
 
 test.each([
   ["after a seek", createClock(5000)],
-  ["while running", report(createClock(4900), -50, 4950)],
+  ["while running", reportPosition(createClock(4900), -50, 4950)],
 ])(
   "never moves backwards for the reports 5000, 5000, 4917, 5001 %s",
   (_name, clock) => {
@@ -53,60 +53,68 @@ test("holds at a seek's target until the player advances", () => {
 });
 
 test("extrapolates between reports at the player's rate", () => {
-  const clock = report(createClock(1000), 0, 1010, { rate: 0.5 });
+  const clock = reportPosition(createClock(1000), 0, 1010, { rate: 0.5 });
   expect(getHeardTimeMs(clock, 200)).toBe(1110);
 });
 
 test("freezes while the player buffers", () => {
-  const running = report(createClock(1000), 0, 1010);
-  const buffering = report(running, 100, 1110, { state: "buffering" });
+  const running = reportPosition(createClock(1000), 0, 1010);
+  const buffering = reportPosition(running, 100, 1110, { state: "buffering" });
   expect(getHeardTimeMs(buffering, 5000)).toBe(1110);
 });
 
 test("stops when a playing player stops reporting", () => {
-  const clock = report(createClock(1000), 0, 1010);
+  const clock = reportPosition(createClock(1000), 0, 1010);
   expect(getHeardTimeMs(clock, 60_000)).toBe(getHeardTimeMs(clock, 2000));
 });
 
 test("recovers from a burst of reports that queued behind a blocked thread", () => {
-  let clock = report(createClock(1000), 0, 1010);
+  let clock = reportPosition(createClock(1000), 0, 1010);
   for (let positionMs = 1060; positionMs <= 2010; positionMs += 50) {
-    clock = report(clock, 1000, positionMs);
+    clock = reportPosition(clock, 1000, positionMs);
   }
   expect(getHeardTimeMs(clock, 1050)).toBe(2060);
 });
 
 test("ignores a report that was sent before a seek", () => {
-  const sought = seekClock(report(createClock(1000), 0, 1010), 10, 30_000);
-  expect(getHeardTimeMs(report(sought, 20, 1030), 20)).toBe(30_000);
+  const sought = seekClock(
+    reportPosition(createClock(1000), 0, 1010),
+    10,
+    30_000,
+  );
+  expect(getHeardTimeMs(reportPosition(sought, 20, 1030), 20)).toBe(30_000);
 });
 
 test("starts at once after a seek to just behind its position", () => {
   const sought = seekClock(createClock(5030), 0, 5000);
-  expect(getHeardTimeMs(report(sought, 60, 5040), 100)).toBe(5080);
+  expect(getHeardTimeMs(reportPosition(sought, 60, 5040), 100)).toBe(5080);
 });
 
 test("believes a player that never reaches a seek's target", () => {
   const sought = seekClock(createClock(1000), 0, 30_000);
-  expect(getHeardTimeMs(report(sought, 2500, 3500), 2500)).toBe(3500);
+  expect(getHeardTimeMs(reportPosition(sought, 2500, 3500), 2500)).toBe(3500);
 });
 
 test("follows a backward seek from the lock screen", () => {
-  const clock = report(report(createClock(20_000), 0, 20_010), 50, 4000);
+  const clock = reportPosition(
+    reportPosition(createClock(20_000), 0, 20_010),
+    50,
+    4000,
+  );
   expect(getHeardTimeMs(clock, 50)).toBe(4000);
 });
 
 test.each([1, 0.5])(
   "shows what is heard through a 200 ms delay at rate %s",
   (rate) => {
-    const running = report(createClock(0), 0, 5000, { rate });
+    const running = reportPosition(createClock(0), 0, 5000, { rate });
     const delayed = updateClock(running, 0, { delayMs: 200 });
     expect(getHeardTimeMs(delayed, 1000)).toBe(5000 + 800 * rate);
   },
 );
 
 describe("with a repeating clip", () => {
-  const nearEnd = report(
+  const nearEnd = reportPosition(
     createClock(13_900, {
       sourceStartMs: CLIP.startMs,
       loop: CLIP,
@@ -121,16 +129,20 @@ describe("with a repeating clip", () => {
   });
 
   test("counts a backward step of over half the clip as a wrap", () => {
-    const clock = report(nearEnd, 50, 30);
+    const clock = reportPosition(nearEnd, 50, 30);
     expect([clock.wrapCount, getHeardTimeMs(clock, 50)]).toEqual([1, 10_030]);
   });
 
   test("does not count a smaller backward step as a wrap", () => {
-    expect(report(nearEnd, 50, 2500).wrapCount).toBe(0);
+    expect(reportPosition(nearEnd, 50, 2500).wrapCount).toBe(0);
   });
 
   test("keeps showing the clip's end until the delayed sound has wrapped", () => {
-    const clock = report({ ...nearEnd, delayMs: 60, floorMs: 0 }, 50, 30);
+    const clock = reportPosition(
+      { ...nearEnd, delayMs: 60, floorMs: 0 },
+      50,
+      30,
+    );
     expect(getHeardTimeMs(clock, 50)).toBe(13_970);
   });
 });

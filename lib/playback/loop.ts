@@ -25,7 +25,7 @@ export function isSameRange(a: TimeRange | null, b: TimeRange | null): boolean {
 }
 
 /** Returns when the beat starts. The index after the last beat gives that beat's end. */
-export function getBoundaryTimeMs(grid: Grid, beatIndex: number): number {
+function getBoundaryTimeMs(grid: Grid, beatIndex: number): number {
   const { beatTimesMs } = grid;
   const lastIndex = beatTimesMs.length - 1;
   if (beatIndex <= lastIndex) return beatTimesMs[beatIndex];

@@ -5,7 +5,7 @@ import { fitTaps, type TapFit } from "./tap-fit";
 import { createTappedGrid, extendToEnd, replaceStretch } from "./tapped-grid";
 
 /** From two bars on, a run is tapping along: it survives a longer rest and is kept after one. */
-export const MIN_TAP_ALONG_COUNT = 16;
+const MIN_TAP_ALONG_COUNT = 16;
 const TAP_ALONG_TIMEOUT_MS = 4000;
 
 /** Taps in song time, so that speed, pauses and buffering do not distort them. */

@@ -28,7 +28,7 @@ OBJECT_DIRECTORY = Path(__file__).parent / ".objects"
 SHUTDOWN_TIMEOUT_SECONDS = 2
 
 
-async def serve(database_url: str, object_directory: Path) -> None:
+async def run_server(database_url: str, object_directory: Path) -> None:
     # Every interface by default, so that a phone on the same network can connect.
     host = os.environ.get("HOST") or "0.0.0.0"
     port = int(os.environ.get("PORT") or 8000)
@@ -78,7 +78,7 @@ def main() -> None:
                 "The app works meanwhile, without sign-in, crews and shared grids."
             )
         with suppress(KeyboardInterrupt):
-            asyncio.run(serve(database_url, object_directory))
+            asyncio.run(run_server(database_url, object_directory))
 
 
 if __name__ == "__main__":

@@ -74,7 +74,7 @@ export function useFollowCursor(
     isMotionReduced,
   ]);
 
-  function hold(): void {
+  function suspendFollowing(): void {
     heldUntilMsRef.current = Infinity;
   }
 
@@ -88,10 +88,10 @@ export function useFollowCursor(
       scrollOffsetRef.current = nativeEvent.contentOffset.y;
     },
     // A drag cancels the touch that began it, so its own events take over the hold.
-    onTouchStart: hold,
+    onTouchStart: suspendFollowing,
     onTouchEnd: releaseSoon,
     onTouchCancel: releaseSoon,
-    onScrollBeginDrag: hold,
+    onScrollBeginDrag: suspendFollowing,
     onScrollEndDrag: releaseSoon,
   };
 }

@@ -57,12 +57,12 @@ function createPlayer() {
   createAudioPlayer.mockReturnValue(native);
   const listener = { onStatus: jest.fn(), onError: jest.fn() };
   const player = createDeviceAudioPlayer(listener);
-  async function load(source = SOURCE, positionMs = 0) {
+  async function loadSource(source = SOURCE, positionMs = 0) {
     const loading = player.load(source, positionMs);
     native.finishLoading();
     await loading;
   }
-  return { native, listener, player, load };
+  return { native, listener, player, load: loadSource };
 }
 
 test("plays in silent mode and in the background, with lock-screen controls", async () => {

@@ -19,18 +19,18 @@ export function createLoadWaiter(
   let pending: { resolve: () => void; reject: (error: Error) => void } | null =
     null;
 
-  function check(): void {
+  function checkStatus(): void {
     if (!pending || !isLoaded()) return;
     pending.resolve();
     pending = null;
   }
 
   return {
-    check,
+    check: checkStatus,
     wait: () =>
       new Promise((resolve, reject) => {
         pending = { resolve, reject };
-        check();
+        checkStatus();
       }),
     fail(message) {
       const error = new MediaError("unreadable", message);

@@ -34,7 +34,10 @@ export function createDeviceVideoFilePlayer(
     return status === "loading" ? "buffering" : "paused";
   }
 
-  function report(state: MediaStatus["state"], timeSeconds: number): void {
+  function reportStatus(
+    state: MediaStatus["state"],
+    timeSeconds: number,
+  ): void {
     if (!Number.isFinite(timeSeconds)) return;
     listener.onStatus({ state, positionMs: timeSeconds * 1000, rate });
   }
@@ -53,21 +56,23 @@ export function createDeviceVideoFilePlayer(
     player.addListener("playingChange", (event) => {
       isPlaying = event.isPlaying;
       applyRateIfPlaying();
-      report(getState(), player.currentTime);
+      reportStatus(getState(), player.currentTime);
     }),
     player.addListener("timeUpdate", ({ currentTime }) => {
       // Android also sends this event while paused.
-      if (isPlaying) report("playing", currentTime);
+      if (isPlaying) reportStatus("playing", currentTime);
     }),
-    player.addListener("playToEnd", () => report("ended", player.duration)),
+    player.addListener("playToEnd", () =>
+      reportStatus("ended", player.duration),
+    ),
   ];
 
-  function seek(positionMs: number): void {
+  function seekPlayer(positionMs: number): void {
     player.currentTime = positionMs / 1000;
   }
 
   return {
-    seek,
+    seek: seekPlayer,
 
     // A SurfaceView ignores the transform that mirrors the picture.
     View: () => (
@@ -85,7 +90,7 @@ export function createDeviceVideoFilePlayer(
         player.replaceAsync({ uri, metadata: { title } }),
         loadWaiter.wait(),
       ]);
-      seek(positionMs);
+      seekPlayer(positionMs);
     },
 
     play() {

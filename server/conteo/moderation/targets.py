@@ -1,4 +1,4 @@
-"""The three things that can be reported: a post, a user and a community grid."""
+"""The three report target types: a post, a user and a community grid."""
 
 from uuid import UUID
 

@@ -15,7 +15,7 @@ HAS_CREDENTIAL_DATA = 0x40
 HAS_EXTENSIONS = 0x80
 
 
-def encode(data):
+def encode_base64url(data):
     return base64url_encode(data).decode()
 
 
@@ -43,22 +43,22 @@ class Authenticator:
         )
         attestation = cbor2.dumps({"fmt": "none", "attStmt": {}, "authData": auth_data})
         return self._wrap_response(
-            clientDataJSON=encode(self._create_client_data("webauthn.create", options)),
-            attestationObject=encode(attestation),
+            clientDataJSON=encode_base64url(self._create_client_data("webauthn.create", options)),
+            attestationObject=encode_base64url(attestation),
         )
 
     def get_assertion(self, options):
         client_data = self._create_client_data("webauthn.get", options)
         auth_data = self._create_header(self.flags)
         return self._wrap_response(
-            clientDataJSON=encode(client_data),
-            authenticatorData=encode(auth_data),
-            signature=encode(self._sign(auth_data + sha256(client_data).digest())),
+            clientDataJSON=encode_base64url(client_data),
+            authenticatorData=encode_base64url(auth_data),
+            signature=encode_base64url(self._sign(auth_data + sha256(client_data).digest())),
             userHandle=self.user_handle,
         )
 
     def _wrap_response(self, **response):
-        credential_id = encode(self.credential_id)
+        credential_id = encode_base64url(self.credential_id)
         return {
             "id": credential_id,
             "rawId": credential_id,

@@ -5,21 +5,21 @@ from cryptography.hazmat.primitives.asymmetric import ec, rsa
 from conteo.auth.passkeys.schemas import RegistrationCredential
 from conteo.auth.passkeys.webauthn import verify_attestation
 from conteo.errors import ApiError
-from tests.auth.authenticator import Authenticator, encode
+from tests.auth.authenticator import Authenticator, encode_base64url
 from tests.support.concurrency import run_concurrently
 from tests.support.users import create_bearer_headers
 
 CEREMONY_FAULTS = [
     ("origin", "https://phishing.example"),
     ("origin", "http://localhost:8081.phishing.example"),
-    ("origin", f"android:apk-key-hash:{encode(bytes(32))}"),
+    ("origin", f"android:apk-key-hash:{encode_base64url(bytes(32))}"),
     ("rp_id", "phishing.example"),
     ("flags", 0x01),
     ("flags", 0x04),
     ("flags", 0x15),
     ("client_data_overrides", {"type": "payment.get"}),
     ("client_data_overrides", {"crossOrigin": True}),
-    ("client_data_overrides", {"challenge": encode(bytes(32))}),
+    ("client_data_overrides", {"challenge": encode_base64url(bytes(32))}),
 ]
 
 
@@ -32,7 +32,7 @@ def post_credential(client, user, credential, **fields):
     return client.post("/passkeys", json={"credential": credential, **fields}, headers=user.headers)
 
 
-def register(client, user, authenticator, **fields):
+def register_passkey(client, user, authenticator, **fields):
     return post_credential(client, user, create_credential(client, user, authenticator), **fields)
 
 
@@ -56,7 +56,7 @@ def assert_refused(response):
 def authenticator(client, user):
     """Holds a passkey that `user` has registered."""
     authenticator = Authenticator()
-    register(client, user, authenticator, name="Phone").raise_for_status()
+    register_passkey(client, user, authenticator, name="Phone").raise_for_status()
     return authenticator
 
 
@@ -68,12 +68,13 @@ def test_passkey_signs_in_its_owner(client, user, authenticator):
 @pytest.mark.parametrize(("key_size", "expected_status"), [(2048, 200), (1024, 400)])
 def test_rsa_key_needs_2048_bits(client, user, key_size, expected_status):
     authenticator = Authenticator(rsa.generate_private_key(65537, key_size))
-    register(client, user, authenticator)
+    register_passkey(client, user, authenticator)
     assert sign_in_with_passkey(client, authenticator).status_code == expected_status
 
 
 @pytest.mark.parametrize(
-    "origin", [f"android:apk-key-hash:{encode(bytes([0xAB]) * 32)}", "http://localhost:19006"]
+    "origin",
+    [f"android:apk-key-hash:{encode_base64url(bytes([0xAB]) * 32)}", "http://localhost:19006"],
 )
 def test_configured_origins_are_accepted(client, authenticator, origin):
     authenticator.origin = origin
@@ -90,7 +91,7 @@ def test_browser_origin_is_refused_by_default(client, settings, authenticator):
 def test_registration_refuses_a_faulty_ceremony(client, user, attribute, value):
     authenticator = Authenticator()
     setattr(authenticator, attribute, value)
-    assert_refused(register(client, user, authenticator))
+    assert_refused(register_passkey(client, user, authenticator))
 
 
 @pytest.mark.parametrize(
@@ -136,16 +137,18 @@ def test_registration_challenge_belongs_to_one_user(client, user, create_user):
 
 
 def test_credential_cannot_sign_in_as_another_user(client, authenticator, create_user):
-    authenticator.user_handle = encode(create_user().id.bytes)
+    authenticator.user_handle = encode_base64url(create_user().id.bytes)
     assert_refused(sign_in_with_passkey(client, authenticator))
 
 
 def test_another_users_credential_cannot_be_registered(client, authenticator, create_user):
-    assert_refused(register(client, create_user(), authenticator))
+    assert_refused(register_passkey(client, create_user(), authenticator))
 
 
 def test_credential_id_must_be_the_attested_one(client, user):
-    credential = create_credential(client, user, Authenticator()) | {"id": encode(b"other")}
+    credential = create_credential(client, user, Authenticator()) | {
+        "id": encode_base64url(b"other")
+    }
     assert_refused(post_credential(client, user, credential))
 
 
@@ -185,13 +188,13 @@ def test_corrupted_attestation_raises_only_api_errors(settings):
 
 def test_options_exclude_registered_credentials(client, user, authenticator):
     options = client.post("/passkeys/options", headers=user.headers).json()
-    expected_id = encode(authenticator.credential_id)
+    expected_id = encode_base64url(authenticator.credential_id)
     assert options["excludeCredentials"] == [{"type": "public-key", "id": expected_id}]
 
 
 def test_passkey_count_is_limited(client, user):
     for _ in range(20):
-        register(client, user, Authenticator()).raise_for_status()
+        register_passkey(client, user, Authenticator()).raise_for_status()
     response = client.post("/passkeys/options", headers=user.headers)
     assert response.json()["errorCode"] == "limit_reached"
 

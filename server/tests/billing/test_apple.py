@@ -13,7 +13,7 @@ def post_notification(client, signed_payload):
     return client.post("/notifications/apple", json={"signedPayload": signed_payload})
 
 
-def notify(client, app_store, *arguments):
+def send_notification(client, app_store, *arguments):
     post_notification(client, app_store.sign_notification(*arguments)).raise_for_status()
 
 
@@ -118,7 +118,9 @@ def test_renewal_info_of_another_subscription_is_refused(client, user, app_store
 
 def test_transaction_without_renewal_info_keeps_the_grace_period(client, user, app_store):
     transaction = app_store.sign_transaction(purchase_day=-31, expiry_day=-1)
-    notify(client, app_store, "DID_FAIL_TO_RENEW", transaction, app_store.sign_renewal_info(15))
+    send_notification(
+        client, app_store, "DID_FAIL_TO_RENEW", transaction, app_store.sign_renewal_info(15)
+    )
     signed_later = app_store.sign_transaction(purchase_day=-31, expiry_day=-1, signed_day=0)
     submit_transaction(client, user, signed_later)
     assert get_state_and_expiry(client, user) == ("grace", app_store.get_time(15))
@@ -138,21 +140,21 @@ def test_notifications_agree_in_any_order_and_when_repeated(client, create_user,
         for notification_type, fields, grace_end_day in ordered_events * 2:
             renewal_info = grace_end_day and app_store.sign_renewal_info(grace_end_day, **purchase)
             transaction = app_store.sign_transaction(**fields, **purchase)
-            notify(client, app_store, notification_type, transaction, renewal_info)
+            send_notification(client, app_store, notification_type, transaction, renewal_info)
         assert get_state_and_expiry(client, user) == ("active", app_store.get_time(22))
 
 
 def test_renewal_ends_the_previous_grace_period(client, user, app_store, clock):
     lapsed = app_store.sign_transaction(purchase_day=-31, expiry_day=-1)
     submit_transaction(client, user, lapsed, app_store.sign_renewal_info(15))
-    notify(client, app_store, "DID_RENEW", app_store.sign_transaction(0, 7))
+    send_notification(client, app_store, "DID_RENEW", app_store.sign_transaction(0, 7))
     clock.advance(days=8)
     assert get_entitlement(client, user)["state"] == "expired"
 
 
 def notify_refund(client, app_store):
     refunded = app_store.sign_transaction(signed_day=0, revocationDate=app_store.get_epoch_ms(0))
-    notify(client, app_store, "REFUND", refunded)
+    send_notification(client, app_store, "REFUND", refunded)
 
 
 def test_older_proof_does_not_undo_a_refund(client, user, app_store):
@@ -170,7 +172,9 @@ def test_refund_that_arrives_before_the_proof_is_remembered(client, user, app_st
 def test_reversed_refund_restores_access(client, user, app_store):
     submit_transaction(client, user, app_store.sign_transaction())
     notify_refund(client, app_store)
-    notify(client, app_store, "REFUND_REVERSED", app_store.sign_transaction(signed_day=1))
+    send_notification(
+        client, app_store, "REFUND_REVERSED", app_store.sign_transaction(signed_day=1)
+    )
     assert get_entitlement(client, user)["state"] == "active"
 
 

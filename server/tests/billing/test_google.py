@@ -9,7 +9,7 @@ TOKEN = "purchase.token-1"
 
 
 @pytest.fixture
-def notify(client, settings):
+def send_notification(client, settings):
     def post_notification(package_name="app.conteo.mobile", **event):
         data = b64encode(json.dumps({"packageName": package_name, **event}).encode()).decode()
         return client.post(
@@ -48,14 +48,14 @@ def test_notification_applies_the_play_state(
     client, subscriber, play, notify, store_state, expiry_day, expected_state
 ):
     play.set_subscription(TOKEN, store_state, expiry_day)
-    assert notify(**create_event()).status_code == 204
+    assert send_notification(**create_event()).status_code == 204
     assert get_entitlement(client, subscriber)["state"] == expected_state
 
 
 def test_late_notification_cannot_restore_an_old_state(client, subscriber, play, notify):
     play.set_subscription(TOKEN, "EXPIRED", -1)
-    notify(voidedPurchaseNotification={"purchaseToken": TOKEN})
-    notify(**create_event())
+    send_notification(voidedPurchaseNotification={"purchaseToken": TOKEN})
+    send_notification(**create_event())
     assert get_entitlement(client, subscriber)["state"] == "expired"
 
 
@@ -91,7 +91,7 @@ def test_only_a_new_purchase_is_acknowledged(client, subscriber, play):
 
 def test_plan_change_moves_to_the_owner_and_retires_the_old_token(client, subscriber, play, notify):
     play.set_subscription("new", "ACTIVE", 5, "app.conteo.pro.annual", linkedPurchaseToken=TOKEN)
-    notify(**create_event("new"))
+    send_notification(**create_event("new"))
     assert get_entitlement(client, subscriber)["product"] == "annual"
 
 
@@ -110,15 +110,15 @@ def test_play_outage_is_reported_as_temporary(client, subscriber, play):
 
 def test_play_outage_makes_pubsub_redeliver(play, notify):
     play.failure_status = 503
-    assert notify(**create_event()).status_code == 503
+    assert send_notification(**create_event()).status_code == 503
 
 
 @pytest.mark.parametrize("event", [{"testNotification": {}}, create_event("unknown")])
 def test_notification_that_cannot_apply_is_acknowledged(notify, event):
-    assert notify(**event).status_code == 204
+    assert send_notification(**event).status_code == 204
 
 
 def test_notification_about_another_app_is_ignored(client, subscriber, play, notify):
     play.set_subscription(TOKEN, "EXPIRED", -1)
-    notify("com.example.other", **create_event())
+    send_notification("com.example.other", **create_event())
     assert get_entitlement(client, subscriber)["state"] == "active"

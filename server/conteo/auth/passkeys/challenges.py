@@ -8,7 +8,7 @@ from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from conteo.auth.passkeys.models import PasskeyChallenge
-from conteo.auth.passkeys.webauthn import require
+from conteo.auth.passkeys.webauthn import require_condition
 from conteo.clock import get_now
 
 CHALLENGE_BYTES = 32
@@ -30,4 +30,4 @@ async def redeem_challenge(session: AsyncSession, challenge: bytes, user_id: UUI
             col(PasskeyChallenge.expires_at) > get_now(),
         )
     )
-    require(result.rowcount == 1, "the challenge is unknown, expired or already used")
+    require_condition(result.rowcount == 1, "the challenge is unknown, expired or already used")

@@ -68,7 +68,7 @@ def create_passkey_error(reason: str) -> ApiError:
     return ApiError(ErrorCode.INVALID_PASSKEY, f"The credential was refused: {reason}.")
 
 
-def require(condition: bool, reason: str) -> None:
+def require_condition(condition: bool, reason: str) -> None:
     if not condition:
         raise create_passkey_error(reason)
 
@@ -105,9 +105,9 @@ def verify_client_data(
     """Returns the challenge, which the caller must match against one that it issued."""
     with reject_malformed("clientDataJSON"):
         client_data = ClientData.model_validate_json(response.client_data_json)
-    require(client_data.type == expected_type, f"type is not {expected_type}")
-    require(is_allowed_origin(settings, client_data.origin), "origin is not allowed")
-    require(not client_data.cross_origin, "crossOrigin is true")
+    require_condition(client_data.type == expected_type, f"type is not {expected_type}")
+    require_condition(is_allowed_origin(settings, client_data.origin), "origin is not allowed")
+    require_condition(not client_data.cross_origin, "crossOrigin is true")
     return client_data.challenge
 
 
@@ -116,11 +116,13 @@ def verify_authenticator_data(settings: Settings, data: bytes) -> AuthenticatorD
         rp_id_hash, flag_bits, sign_count = AUTHENTICATOR_DATA_HEADER.unpack_from(data)
     flags = AuthenticatorFlag(flag_bits)
     expected_hash = sha256(get_relying_party_id(settings).encode()).digest()
-    require(rp_id_hash == expected_hash, "rpIdHash belongs to another relying party")
-    require(AuthenticatorFlag.USER_PRESENT in flags, "the user was not present")
-    require(AuthenticatorFlag.USER_VERIFIED in flags, "the user was not verified")
+    require_condition(rp_id_hash == expected_hash, "rpIdHash belongs to another relying party")
+    require_condition(AuthenticatorFlag.USER_PRESENT in flags, "the user was not present")
+    require_condition(AuthenticatorFlag.USER_VERIFIED in flags, "the user was not verified")
     if AuthenticatorFlag.BACKED_UP in flags:
-        require(AuthenticatorFlag.BACKUP_ELIGIBLE in flags, "the backup flags are inconsistent")
+        require_condition(
+            AuthenticatorFlag.BACKUP_ELIGIBLE in flags, "the backup flags are inconsistent"
+        )
     return AuthenticatorData(flags, sign_count, data[AUTHENTICATOR_DATA_HEADER.size :])
 
 
@@ -128,17 +130,25 @@ def verify_attestation(settings: Settings, credential: RegistrationCredential) -
     with reject_malformed("attestationObject"):
         attestation = cbor2.loads(credential.response.attestation_object)
         data = verify_authenticator_data(settings, attestation["authData"])
-        require(AuthenticatorFlag.HAS_CREDENTIAL_DATA in data.flags, "there is no credential data")
+        require_condition(
+            AuthenticatorFlag.HAS_CREDENTIAL_DATA in data.flags, "there is no credential data"
+        )
         stream = BytesIO(data.credential_data)
         (id_length,) = CREDENTIAL_DATA_HEADER.unpack(stream.read(CREDENTIAL_DATA_HEADER.size))
-        require(0 < id_length <= MAX_CREDENTIAL_ID_BYTES, "the ID's length is out of range")
-        require(stream.read(id_length) == credential.id, "id differs from the attested ID")
+        require_condition(
+            0 < id_length <= MAX_CREDENTIAL_ID_BYTES, "the ID's length is out of range"
+        )
+        require_condition(
+            stream.read(id_length) == credential.id, "id differs from the attested ID"
+        )
         return RegisteredKey(convert_cose_key_to_der(dict(cbor2.load(stream))), data.sign_count)
 
 
 def verify_assertion(settings: Settings, response: AssertionResponse, passkey: Passkey) -> int:
     """Returns the new signature counter."""
-    require(response.user_handle == passkey.user_id.bytes, "userHandle is not the key's owner")
+    require_condition(
+        response.user_handle == passkey.user_id.bytes, "userHandle is not the key's owner"
+    )
     data = verify_authenticator_data(settings, response.authenticator_data)
     signed_data = response.authenticator_data + sha256(response.client_data_json).digest()
     try:
@@ -147,5 +157,7 @@ def verify_assertion(settings: Settings, response: AssertionResponse, passkey: P
         raise create_passkey_error("the signature does not match") from error
     # Synced passkeys always report 0. Any other counter that fails to rise indicates a clone.
     if data.sign_count or passkey.sign_count:
-        require(data.sign_count > passkey.sign_count, "the signature counter did not increase")
+        require_condition(
+            data.sign_count > passkey.sign_count, "the signature counter did not increase"
+        )
     return data.sign_count
