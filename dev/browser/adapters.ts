@@ -1,5 +1,7 @@
 import "./page.css";
 
+import { InteractionManager } from "react-native";
+
 import { devicePasskeys } from "@/lib/services/device/passkeys";
 import type { Adapters } from "@/lib/services/services";
 
@@ -15,6 +17,11 @@ import { browserShareSheet } from "./share-sheet";
 import { BrowserWebPageView } from "./web-page-view";
 
 const TOKEN_KEY = "session-token";
+const FRAME_MS = 16;
+
+// With a deadline, a FlatList mounts its rows from a timer, as on a phone. Without one it waits
+// for an idle callback, which Chromium can withhold for seconds after a scroll.
+InteractionManager.setDeadline(FRAME_MS);
 
 export const browserAdapters: Omit<Adapters, "billing"> = {
   audioDecoder: browserAudioDecoder,
