@@ -18,7 +18,7 @@ export function Rings({
   centerX = "50%",
   centerY = "50%",
 }: RingsProps): ReactNode {
-  return radii.map((radius) => (
+  const discs = radii.map((radius) => (
     <View
       key={radius}
       style={[
@@ -37,8 +37,11 @@ export function Rings({
       ]}
     />
   ));
+  // On a phone, percentages exclude the parent's padding, so the discs need a parent with none.
+  return <View style={styles.layer}>{discs}</View>;
 }
 
 const styles = StyleSheet.create({
-  disc: { position: "absolute", pointerEvents: "none" },
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: "none" },
+  disc: { position: "absolute" },
 });
