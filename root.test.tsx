@@ -16,7 +16,6 @@ import {
 } from "@/test-support/playback-harness";
 
 import { Root } from "./root";
-import { routeContext } from "./route-context";
 
 jest.mock("./route-context", () => ({
   routeContext: jest
@@ -81,8 +80,8 @@ function getFrontScreenProps() {
   return screen.root.findAll(({ type }) => type === "RNSScreen").at(-1).props;
 }
 
-// Compiling every screen can take longer than one test's timeout.
-routeContext.keys().forEach(routeContext);
+// With a cold cache, the first test also compiles every screen.
+jest.setTimeout(300_000);
 
 beforeEach(() => jest.useFakeTimers());
 
