@@ -117,13 +117,15 @@ export function NoteSlotsSheet({
           disabled={!canSave}
           onSelect={promptToSave}
         />
-        <Button
-          label={t("notes.slots.importFile")}
-          icon={icons.download}
-          variant="text"
-          isSmall
-          onPress={importNote}
-        />
+        <TutorialTarget name="importNoteFile">
+          <Button
+            label={t("notes.slots.importFile")}
+            icon={icons.download}
+            variant="text"
+            isSmall
+            onPress={importNote}
+          />
+        </TutorialTarget>
       </Sheet>
       {prompt && (
         <SlotPromptSheet

@@ -31,6 +31,7 @@ export const NOTE_SLOTS_TUTORIAL: Tutorial = {
       bodyKey: "notes.tutorial.save.body",
     },
     {
+      target: "importNoteFile",
       icon: icons.share,
       titleKey: "notes.tutorial.share.title",
       bodyKey: "notes.tutorial.share.body",

@@ -56,11 +56,13 @@ export const PRACTICE_TUTORIAL: Tutorial = {
       bodyKey: "practice.tutorial.pattern.body",
     },
     {
+      target: "practice.ramp",
       icon: icons.loop,
       titleKey: "practice.tutorial.drill.title",
       bodyKey: "practice.tutorial.drill.body",
     },
     {
+      target: "practice.delay",
       icon: icons.headphones,
       titleKey: "practice.tutorial.delay.title",
       bodyKey: "practice.tutorial.delay.body",

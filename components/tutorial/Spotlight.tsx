@@ -1,20 +1,32 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View, type LayoutRectangle } from "react-native";
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutRectangle,
+} from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import { useTheme } from "@/lib/theme/theme";
 import { radius, spacing } from "@/lib/theme/tokens";
 
 const MARGIN = spacing.xs;
+const OUTLINE_WIDTH = 3;
 const CORNER_RADIUS = radius.card;
 
 /** Larger than any window; the view clips it. */
 const FULL_AREA_PATH = "M0 0H5000V5000H0Z";
 
-function getHolePath({ x, y, width, height }: LayoutRectangle): string {
+/** The outline stays inside the area, also around a target that touches its edges. */
+function getHolePath(
+  { x, y, width, height }: LayoutRectangle,
+  areaWidth: number,
+): string {
   const r = CORNER_RADIUS;
-  const [left, right] = [x - MARGIN, x + width + MARGIN];
-  const [top, bottom] = [y - MARGIN, y + height + MARGIN];
+  const left = Math.max(x - MARGIN, OUTLINE_WIDTH);
+  const right = Math.min(x + width + MARGIN, areaWidth - OUTLINE_WIDTH);
+  const top = y < 0 ? y - MARGIN : Math.max(y - MARGIN, OUTLINE_WIDTH / 2);
+  const bottom = y + height + MARGIN;
   const arc = `A${r} ${r} 0 0 1`;
   return [
     `M${left + r} ${top}H${right - r}${arc} ${right} ${top + r}`,
@@ -29,7 +41,10 @@ type SpotlightProps = { target: LayoutRectangle | null; top: number };
 /** Dims the window from `top` down, except for an outlined hole around `target`. */
 export function Spotlight({ target, top }: SpotlightProps): ReactNode {
   const { colors } = useTheme();
-  const holePath = target ? getHolePath({ ...target, y: target.y - top }) : "";
+  const { width } = useWindowDimensions();
+  const holePath = target
+    ? getHolePath({ ...target, y: target.y - top }, width)
+    : "";
   return (
     <View aria-hidden style={[styles.area, { top }]}>
       <Svg width="100%" height="100%">
@@ -43,7 +58,7 @@ export function Spotlight({ target, top }: SpotlightProps): ReactNode {
             d={holePath}
             fill="none"
             stroke={colors.accent}
-            strokeWidth={3}
+            strokeWidth={OUTLINE_WIDTH}
           />
         )}
       </Svg>

@@ -13,7 +13,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button } from "@/components/ui/Button";
 import { IconTile } from "@/components/ui/IconTile";
-import { Text } from "@/components/ui/Text";
+import { LimitedTextScale, Text } from "@/components/ui/Text";
 import { createThemedStyles } from "@/lib/theme/theme";
 import { radius, shadows, spacing } from "@/lib/theme/tokens";
 import { placeCard } from "@/lib/tutorial/placement";
@@ -27,6 +27,8 @@ import { Spotlight } from "./Spotlight";
 
 const ARROW_SIZE = 18;
 const ARROW_MARGIN = 34;
+/** With less height, as under a video, a regular card would cover its target. */
+const MIN_REGULAR_AREA_HEIGHT = 620;
 
 /** The keyboard would cover the card. A field with `autoFocus` can open it after the tutorial. */
 function useHiddenKeyboard(): void {
@@ -60,6 +62,7 @@ export function TutorialOverlay({
   const isLastStep = stepIndex === stepCount - 1;
   const minY = Math.max(overlayTop, insets.top) + spacing.sm;
   const maxY = window.height - insets.bottom - spacing.sm;
+  const isDense = maxY - minY < MIN_REGULAR_AREA_HEIGHT;
   const { cardTop, arrowEdge } = placeCard(target, cardHeight, minY, maxY);
   const targetCenterX = target ? target.x + target.width / 2 : 0;
   const arrowX = Math.min(
@@ -82,6 +85,7 @@ export function TutorialOverlay({
         onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
         style={[
           styles.card,
+          isDense && styles.denseCard,
           {
             top: cardTop,
             maxHeight: maxY - minY,
@@ -89,55 +93,71 @@ export function TutorialOverlay({
           },
         ]}
       >
-        <ScrollView contentContainerStyle={styles.content}>
-          <View style={styles.row}>
-            <IconTile icon={step.icon} tint="amber" size={44} />
-            <View style={styles.texts}>
-              <Text variant="overline" color="primary">
-                {stepCount === 1
-                  ? t(tutorial.nameKey)
-                  : t("common.tutorial.progress", {
-                      name: t(tutorial.nameKey),
-                      step: stepIndex + 1,
-                      total: stepCount,
-                    })}
-              </Text>
-              <Text role="heading" variant="title">
-                {t(step.titleKey)}
-              </Text>
+        <ScrollView
+          contentContainerStyle={{ gap: isDense ? spacing.xs : spacing.md }}
+        >
+          <LimitedTextScale>
+            <View style={styles.row}>
+              <IconTile
+                icon={step.icon}
+                tint="amber"
+                size={isDense ? 36 : 44}
+              />
+              <View style={styles.texts}>
+                <Text variant="overline" color="primary">
+                  {stepCount === 1
+                    ? t(tutorial.nameKey)
+                    : t("common.tutorial.progress", {
+                        name: t(tutorial.nameKey),
+                        step: stepIndex + 1,
+                        total: stepCount,
+                      })}
+                </Text>
+                <Text role="heading" variant={isDense ? "headline" : "title"}>
+                  {t(step.titleKey)}
+                </Text>
+              </View>
             </View>
-          </View>
-          <Text color="textSecondary">{t(step.bodyKey)}</Text>
+          </LimitedTextScale>
+          <Text variant={isDense ? "bodySmall" : "body"} color="textSecondary">
+            {t(step.bodyKey)}
+          </Text>
         </ScrollView>
-        <View style={styles.row}>
-          <View style={styles.dots}>
-            {stepCount > 1 &&
-              tutorial.steps.map((_, index) => (
-                <View
-                  key={index}
-                  style={[styles.dot, index <= stepIndex && styles.reachedDot]}
-                />
-              ))}
-          </View>
-          {!isLastStep && (
-            <Button
-              label={t("common.tutorial.skip")}
-              variant="text"
-              isSmall
-              onPress={closeTutorial}
-            />
-          )}
-          <Button
-            label={t(
-              isLastStep ? "common.tutorial.finish" : "common.tutorial.next",
+        <LimitedTextScale>
+          <View style={styles.row}>
+            <View style={styles.dots}>
+              {stepCount > 1 &&
+                tutorial.steps.map((_, index) => (
+                  <View
+                    key={index}
+                    style={[
+                      styles.dot,
+                      index <= stepIndex && styles.reachedDot,
+                    ]}
+                  />
+                ))}
+            </View>
+            {!isLastStep && (
+              <Button
+                label={t("common.tutorial.skip")}
+                variant="text"
+                isSmall
+                onPress={closeTutorial}
+                style={styles.skipButton}
+              />
             )}
-            isSmall
-            onPress={
-              isLastStep ? closeTutorial : () => setStepIndex(stepIndex + 1)
-            }
-            style={styles.nextButton}
-          />
-        </View>
+            <Button
+              label={t(
+                isLastStep ? "common.tutorial.finish" : "common.tutorial.next",
+              )}
+              isSmall
+              onPress={
+                isLastStep ? closeTutorial : () => setStepIndex(stepIndex + 1)
+              }
+              style={styles.nextButton}
+            />
+          </View>
+        </LimitedTextScale>
       </View>
       {arrowEdge && (
         <View style={[styles.arrow, { left: arrowX, top: arrowY }]} />
@@ -159,7 +179,7 @@ const useStyles = createThemedStyles(({ colors }) =>
       backgroundColor: colors.surface,
       boxShadow: shadows.popover,
     },
-    content: { gap: spacing.md },
+    denseCard: { gap: spacing.xs, paddingVertical: spacing.md },
     row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
     texts: { flex: 1, gap: spacing.xxs },
     dots: { flex: 1, flexDirection: "row", gap: spacing.xs },
@@ -171,6 +191,7 @@ const useStyles = createThemedStyles(({ colors }) =>
       backgroundColor: colors.border,
     },
     reachedDot: { backgroundColor: colors.primary },
+    skipButton: { flexShrink: 1 },
     nextButton: { paddingHorizontal: spacing.xl },
     arrow: {
       position: "absolute",

@@ -9,7 +9,6 @@ import {
   useWindowDimensions,
   View,
 } from "react-native";
-import { ScrollView } from "react-native-gesture-handler";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import Animated, {
   Easing,
@@ -19,6 +18,7 @@ import Animated, {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { HelpButton } from "@/components/tutorial/HelpButton";
+import { TutorialScrollView } from "@/components/tutorial/TutorialScrollView";
 import { icons } from "@/lib/theme/icons";
 import { createThemedStyles } from "@/lib/theme/theme";
 import { durationsMs, radius, spacing } from "@/lib/theme/tokens";
@@ -157,13 +157,13 @@ export function SheetFrame({
                 onPress={dismissSheet}
               />
             </View>
-            <ScrollView
+            <TutorialScrollView
               keyboardShouldPersistTaps="handled"
               style={styles.body}
               contentContainerStyle={styles.content}
             >
               {children}
-            </ScrollView>
+            </TutorialScrollView>
             {footer ? <View style={styles.footer}>{footer}</View> : null}
           </BottomSheetView>
         </BottomSheet>

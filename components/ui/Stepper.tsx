@@ -71,6 +71,13 @@ const useStyles = createThemedStyles(({ colors }) =>
       borderRadius: radius.control,
       backgroundColor: colors.surfaceMuted,
     },
-    value: { flexShrink: 1, minWidth: 40, alignItems: "center" },
+    // An enlarged value may extend into the buttons' empty padding.
+    value: {
+      flexShrink: 1,
+      minWidth: 52,
+      marginHorizontal: -6,
+      alignItems: "center",
+      pointerEvents: "none",
+    },
   }),
 );

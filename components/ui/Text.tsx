@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { createContext, use, type ReactNode } from "react";
 import {
   StyleSheet,
   Text as NativeText,
@@ -12,6 +12,21 @@ import {
   typography,
   type TextVariant,
 } from "@/lib/theme/tokens";
+
+const MaxFontScaleContext = createContext(2);
+
+/** Limits the scaling of all text inside it, for areas that cannot scroll. The text still wraps. */
+export function LimitedTextScale({
+  children,
+}: {
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <MaxFontScaleContext value={COMPACT_MAX_FONT_SCALE}>
+      {children}
+    </MaxFontScaleContext>
+  );
+}
 
 type TextProps = NativeTextProps & {
   variant?: TextVariant;
@@ -35,7 +50,9 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={isCompact ? COMPACT_MAX_FONT_SCALE : 2}
+      maxFontSizeMultiplier={
+        isCompact ? COMPACT_MAX_FONT_SCALE : use(MaxFontScaleContext)
+      }
       numberOfLines={isCompact ? 1 : undefined}
       style={[
         typography[variant],

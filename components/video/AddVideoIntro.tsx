@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { TutorialTarget } from "@/components/tutorial/TutorialTarget";
 import { Dancers } from "@/components/ui/artwork/Dancers";
 import { ListCard } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
@@ -37,12 +38,13 @@ export function AddVideoIntro(): ReactNode {
       />
       <ListCard>
         {STEPS.map(({ name, ...tile }) => (
-          <ListRow
-            key={name}
-            title={t(`video.intro.${name}.title`)}
-            subtitle={t(`video.intro.${name}.body`)}
-            {...tile}
-          />
+          <TutorialTarget key={name} name={`video.intro.${name}`}>
+            <ListRow
+              title={t(`video.intro.${name}.title`)}
+              subtitle={t(`video.intro.${name}.body`)}
+              {...tile}
+            />
+          </TutorialTarget>
         ))}
       </ListCard>
     </>

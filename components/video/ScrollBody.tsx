@@ -1,18 +1,19 @@
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
+import { TutorialScrollView } from "@/components/tutorial/TutorialScrollView";
 import { spacing } from "@/lib/theme/tokens";
 
 /** The part of Add video that scrolls. The link and the player stay above it. */
 export function ScrollBody({ children }: { children: ReactNode }): ReactNode {
   return (
-    <ScrollView
+    <TutorialScrollView
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
       {children}
-    </ScrollView>
+    </TutorialScrollView>
   );
 }
 

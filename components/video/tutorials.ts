@@ -12,6 +12,7 @@ export const ADD_VIDEO_TUTORIAL: Tutorial = {
       bodyKey: "video.tutorial.link.body",
     },
     {
+      target: "video.intro.grid",
       icon: icons.grid,
       titleKey: "video.tutorial.grids.title",
       bodyKey: "video.tutorial.grids.body",

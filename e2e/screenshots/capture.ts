@@ -1,6 +1,7 @@
 import path from "node:path";
 
 import { findInaccessibleControls } from "../support/accessibility";
+import { getButton } from "../support/player";
 import { expect, test } from "../support/test";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");
@@ -37,4 +38,17 @@ export async function captureScreen(page, name) {
   }
   await applyVariant(page, DEFAULT_VARIANT);
   expect.soft(await findInaccessibleControls(page), name).toEqual([]);
+}
+
+/** Opens the tutorial of the front screen or sheet, and saves NAME-tutorial-STEP for each step. */
+export async function captureTutorial(page, name) {
+  await getButton(page, "Show tutorial").last().click();
+  const nextButton = getButton(page, "Next");
+  const finishButton = getButton(page, "Got it");
+  for (let stepNumber = 1; ; stepNumber++) {
+    await captureScreen(page, `${name}-tutorial-${stepNumber}`);
+    await nextButton.or(finishButton).waitFor();
+    if (await finishButton.isVisible()) return finishButton.click();
+    await nextButton.click();
+  }
 }

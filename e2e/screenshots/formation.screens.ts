@@ -12,7 +12,7 @@ import { addSampleSongs, importSong, openSong } from "../support/library";
 import { readSongRecord } from "../support/notes";
 import { getButton, waitForMedia } from "../support/player";
 import { test } from "../support/test";
-import { captureScreen } from "./capture";
+import { captureScreen, captureTutorial } from "./capture";
 import { reloadWithRecords } from "./song-records";
 
 const LABELS = ["LU", "DI", "MA", "NU", "AN", "TE", "RA", "SO"];
@@ -49,6 +49,7 @@ async function openRoutine(page, songId, dancerCount) {
 test("formation of a sample song", async ({ page }) => {
   await addSampleSongs(page);
   const songId = await openSong(page, "Luna de Papel");
+  await waitForMedia(page);
   await getButton(page, "Formation").click();
   await captureScreen(page, "formation-empty");
   await getButton(page, "Start a formation").click();
@@ -57,8 +58,10 @@ test("formation of a sample song", async ({ page }) => {
   await openRoutine(page, songId, 8);
   await dragDancer(page, "RA", [0.83, 0.4]);
   await captureScreen(page, "formation");
+  await captureTutorial(page, "formation");
   await getButton(page, "Dancers").click();
   await captureScreen(page, "formation-dancers");
+  await captureTutorial(page, "formation-dancers");
   await getButton(page, "Edit dancer MA").click();
   await captureScreen(page, "formation-dancer");
   await getButton(page, "Save").click();
@@ -98,8 +101,7 @@ test("formation under a video", async ({ page }) => {
   await captureScreen(page, "formation-video-empty");
   await openRoutine(page, songId, 8);
   await captureScreen(page, "formation-video");
-  await getButton(page, "Show tutorial").click();
-  await captureScreen(page, "formation-video-tutorial");
+  await captureTutorial(page, "formation-video");
   await openRoutine(page, songId, 24);
   await stepBeats(page, 11);
   await getButton(page, "Play").click();

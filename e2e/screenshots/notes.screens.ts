@@ -20,7 +20,7 @@ import {
   waitForMedia,
 } from "../support/player";
 import { test } from "../support/test";
-import { captureScreen } from "./capture";
+import { captureScreen, captureTutorial } from "./capture";
 
 async function openSample(page) {
   await addSampleSongs(page);
@@ -44,6 +44,7 @@ test("corrections", async ({ page }) => {
   await getButton(page, "Save").click();
   const sheet = await openTempoSheet(page);
   await captureScreen(page, "notes-tempo");
+  await captureTutorial(page, "notes-tempo");
   await sheet.getByRole("textbox", { name: "BPM" }).fill("128");
   await getButton(sheet, "Increase Fine timing").click();
   await getRow(sheet, "Re-analyse song").scrollIntoViewIfNeeded();
@@ -62,6 +63,7 @@ test("slots", async ({ page }) => {
   await page.reload();
   await openNoteSlots(page);
   await captureScreen(page, "notes-slots");
+  await captureTutorial(page, "notes-slots");
   for (let slotNumber = 4; slotNumber <= 10; slotNumber++)
     await saveSlot(page, slotNumber, `Take ${slotNumber}`);
   await captureScreen(page, "notes-slots-full");
@@ -97,6 +99,7 @@ test("import", async ({ page }) => {
   await pickNoteFile(page, VERSION_1_NOTE_PATH);
   await page.getByRole("radio", { name: /^Luna de Papel/ }).click();
   await captureScreen(page, "notes-import-other-song");
+  await captureTutorial(page, "notes-import");
   for (const slotNumber of [1, 2]) {
     await page.goto("/");
     await pickNoteFile(

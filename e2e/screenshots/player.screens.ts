@@ -10,7 +10,7 @@ import {
   waitForMedia,
 } from "../support/player";
 import { seedRecords, test } from "../support/test";
-import { captureScreen } from "./capture";
+import { captureScreen, captureTutorial } from "./capture";
 import { reloadWithRecords } from "./song-records";
 
 test("sample song", async ({ page }) => {
@@ -18,8 +18,7 @@ test("sample song", async ({ page }) => {
   const songId = await openSong(page, "Luna de Papel");
   await waitForMedia(page);
   await captureScreen(page, "player-start");
-  await getButton(page, "Show tutorial").click();
-  await captureScreen(page, "player-tutorial");
+  await captureTutorial(page, "player");
 
   const { beatTimesMs, phraseStarts } = await readGrid(page, songId);
   const getTimeMs = (beatOffset) => beatTimesMs[phraseStarts[2] + beatOffset];
@@ -37,6 +36,7 @@ test("sample song", async ({ page }) => {
   await captureScreen(page, "player-playing");
   await getButton(page, "Full-screen count").click();
   await captureScreen(page, "player-fullscreen");
+  await captureTutorial(page, "player-fullscreen");
   await getButton(page, "Leave full screen").click();
   await getButton(page, "More").click();
   await captureScreen(page, "player-menu");
@@ -53,6 +53,7 @@ test("sample song", async ({ page }) => {
   await getButton(page, "Leave full screen").click();
   await getButton(page, "Practice").click();
   await captureScreen(page, "practice-top");
+  await captureTutorial(page, "practice");
   await page.getByRole("switch", { name: "Count click" }).click();
   await page.getByRole("radio", { name: "Salsa On2" }).click();
   await page.getByRole("switch", { name: "Speed ramp" }).click();
@@ -86,8 +87,10 @@ test("video file", async ({ page }) => {
   await waitForMedia(page);
   await jumpToBar(page, 3);
   await captureScreen(page, "player-video");
+  await captureTutorial(page, "player-video");
   await getButton(page, "Practice").click();
   await captureScreen(page, "practice-video-top");
+  await captureTutorial(page, "practice-video");
   await page.getByRole("radio", { name: "Salsa On1" }).click();
   await page.getByRole("switch", { name: "Mirror the video" }).click();
   await captureScreen(page, "practice-video");

@@ -12,11 +12,12 @@ import {
   publishGrid,
   tapAlong,
 } from "../support/video";
-import { captureScreen } from "./capture";
+import { captureScreen, captureTutorial } from "./capture";
 
 test("add video", async ({ page, context }) => {
   await openAddVideo(page);
   await captureScreen(page, "video-add-empty");
+  await captureTutorial(page, "video-add");
   await getLinkField(page).fill("https://www.youtube.com/playlist?list=PL1");
   await captureScreen(page, "video-add-invalid");
   await getLinkField(page).fill(`youtu.be/${createVideoId("error150")}`);
@@ -33,25 +34,10 @@ test("add video", async ({ page, context }) => {
   await getButton(page, "Tap the tempo myself").click();
   await getButton(page, "Tap pad").waitFor();
   await captureScreen(page, "video-tap-start");
+  await captureTutorial(page, "video-tap");
   await playVideo(page);
   await tapAlong(page, { bpm: 126, tapCount: 6 });
   await captureScreen(page, "video-tap-tempo");
-});
-
-test.describe("tutorials", () => {
-  test.use({ records: { "seen-tutorials": ["library"] } });
-
-  test("add video and tap tempo", async ({ page }) => {
-    await openAddVideo(page);
-    await captureScreen(page, "video-tutorial-add");
-    await getButton(page, "Skip").click();
-    await getLinkField(page).fill(createVideoId());
-    await getButton(page, "Tap the tempo myself").click();
-    await getButton(page, "Next").waitFor();
-    await captureScreen(page, "video-tutorial-pad");
-    await getButton(page, "Next").click();
-    await captureScreen(page, "video-tutorial-along");
-  });
 });
 
 test("community grids", async ({ page }) => {

@@ -7,6 +7,8 @@ import { test } from "./test";
 const SAMPLE_RATE = 44_100;
 const SOURCE_PATH = path.join(__dirname, "../../assets/samples/luna-de-papel");
 const LOOP_BEAT_COUNT = 128;
+const PICTURE_SOURCE =
+  "gradients=s=320x180:r=5:c0=0x3b2147:c1=0xf09a56:x0=160:y0=0:x1=160:y1=179:speed=0.00001";
 
 /** Runs ffmpeg, and returns the path of `fileName` in the current test's output directory. */
 export function createMediaFile(fileName, ffmpegArguments) {
@@ -44,7 +46,7 @@ export function createSongFile(
   const hasPicture = /\.(mp4|webm)$/.test(fileName);
   return createMediaFile(fileName, [
     ...["-i", `${SOURCE_PATH}.m4a`],
-    ...(hasPicture ? ["-f", "lavfi", "-i", "testsrc2=s=320x180:r=5"] : []),
+    ...(hasPicture ? ["-f", "lavfi", "-i", PICTURE_SOURCE] : []),
     ...["-af", createLoopFilter(bpm), "-t", String(durationSeconds)],
     ...["-metadata", `comment=${fileName}`],
   ]);

@@ -25,3 +25,8 @@ test("keeps the card under a video when the target is in the header", () => {
 test("keeps the card on screen when the target is scrolled out of view", () => {
   expect(placeCard(createTarget(1400), 200, 50, 800).cardTop).toBe(600);
 });
+
+test("uses the side with more room when the card fits on neither", () => {
+  expect(placeCard(createTarget(490), 200, 300, 620).cardTop).toBe(300);
+  expect(placeCard(createTarget(400), 200, 300, 620).cardTop).toBe(420);
+});

@@ -8,7 +8,7 @@ type Placement = {
   arrowEdge: "top" | "bottom" | null;
 };
 
-/** Places the card below the target, else above it, else at the bottom of `minY` to `maxY`. */
+/** Places the card below the target, else above it, else where it covers the least of it. */
 export function placeCard(
   target: LayoutRectangle | null,
   cardHeight: number,
@@ -23,5 +23,10 @@ export function placeCard(
   const topAbove = target.y - CARD_GAP - cardHeight;
   if (topAbove >= minY && topAbove <= lowestTop)
     return { cardTop: topAbove, arrowEdge: "bottom" };
-  return { cardTop: lowestTop, arrowEdge: null };
+  const hasMoreRoomAbove = target.y - minY > maxY - target.y - target.height;
+  const isOnScreen = target.y < maxY;
+  return {
+    cardTop: isOnScreen && hasMoreRoomAbove ? minY : lowestTop,
+    arrowEdge: null,
+  };
 }

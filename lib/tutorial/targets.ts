@@ -1,33 +1,53 @@
-import { useCallback, useEffect, useState, type RefCallback } from "react";
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useState,
+  type RefCallback,
+} from "react";
 import type { LayoutRectangle, View } from "react-native";
 
 /** Often enough to follow a target through a screen or sheet transition. */
 const MEASURE_INTERVAL_MS = 100;
 
-const targetViews = new Map<string, View>();
+type ScrollToTarget = (view: View) => void;
+
+/** Null outside a `TutorialScrollView`. */
+export const ScrollToTargetContext = createContext<ScrollToTarget | null>(null);
+
+const targets = new Map<
+  string,
+  { view: View; scrollToTarget: ScrollToTarget | null }
+>();
 
 /** Returns a ref that lets tutorial steps highlight the view under `name`. */
 export function useTutorialTarget(name: string | undefined): RefCallback<View> {
+  const scrollToTarget = use(ScrollToTargetContext);
   return useCallback(
     (view) => {
       if (!view || !name) return;
-      targetViews.set(name, view);
+      targets.set(name, { view, scrollToTarget });
       return () => {
-        if (targetViews.get(name) === view) targetViews.delete(name);
+        if (targets.get(name)?.view === view) targets.delete(name);
       };
     },
-    [name],
+    [name, scrollToTarget],
   );
 }
 
-/** Returns the target's frame in the window, or null while no such view is mounted. */
+/** Scrolls to the target and returns its frame in the window, or null while it is not mounted. */
 export function useTargetFrame(
   name: string | undefined,
 ): LayoutRectangle | null {
   const [frame, setFrame] = useState<LayoutRectangle | null>(null);
   useEffect(() => {
+    const getTarget = () => (name ? targets.get(name) : undefined);
+    const target = getTarget();
+    target?.scrollToTarget?.(target.view);
+
     function measureTarget(): void {
-      const view = name ? targetViews.get(name) : undefined;
+      const view = getTarget()?.view;
       if (!view) return setFrame(null);
       view.measureInWindow((x, y, width, height) =>
         setFrame((previous) =>

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { TutorialTarget } from "@/components/tutorial/TutorialTarget";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
@@ -28,26 +29,28 @@ export function DelayCard({
   const valueText = t("practice.delay.value", { delayMs });
   return (
     <Card>
-      <ListRow
-        title={t("practice.delay.title")}
-        subtitle={t("practice.delay.hint")}
-        trailing={
-          <Text variant="bodyStrong" color="primary" isTabular>
-            {valueText}
-          </Text>
-        }
-      />
-      <View style={styles.slider}>
-        <PracticeSlider
-          label={t("practice.delay.title")}
-          value={delayMs}
-          valueText={valueText}
-          minimumValue={0}
-          maximumValue={MAX_HEADPHONE_DELAY_MS}
-          step={DELAY_STEP_MS}
-          onValueChange={setDelayMs}
+      <TutorialTarget name="practice.delay">
+        <ListRow
+          title={t("practice.delay.title")}
+          subtitle={t("practice.delay.hint")}
+          trailing={
+            <Text variant="bodyStrong" color="primary" isTabular>
+              {valueText}
+            </Text>
+          }
         />
-      </View>
+        <View style={styles.slider}>
+          <PracticeSlider
+            label={t("practice.delay.title")}
+            value={delayMs}
+            valueText={valueText}
+            minimumValue={0}
+            maximumValue={MAX_HEADPHONE_DELAY_MS}
+            step={DELAY_STEP_MS}
+            onValueChange={setDelayMs}
+          />
+        </View>
+      </TutorialTarget>
       <Button
         isSmall
         variant="tonal"

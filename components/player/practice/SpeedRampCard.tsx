@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { TutorialTarget } from "@/components/tutorial/TutorialTarget";
 import { Card } from "@/components/ui/Card";
 import { Stepper } from "@/components/ui/Stepper";
 import { Text } from "@/components/ui/Text";
@@ -33,12 +34,14 @@ export function SpeedRampCard(): ReactNode {
   const hasRoomToShrink = getRampPassCount(ramp) > 2;
   return (
     <Card>
-      <ToggleRow
-        label={t("practice.ramp.title")}
-        subtitle={t("practice.ramp.hint", { step: formatSpeed(SPEED_STEP) })}
-        isOn={ramp.isOn}
-        onChange={(isOn) => setRamp({ ...ramp, isOn })}
-      />
+      <TutorialTarget name="practice.ramp">
+        <ToggleRow
+          label={t("practice.ramp.title")}
+          subtitle={t("practice.ramp.hint", { step: formatSpeed(SPEED_STEP) })}
+          isOn={ramp.isOn}
+          onChange={(isOn) => setRamp({ ...ramp, isOn })}
+        />
+      </TutorialTarget>
       {ramp.isOn && (
         <View style={styles.body}>
           <RampProgress ramp={ramp} />
