@@ -21,8 +21,10 @@ export function DancerCountRow({
   return (
     <TutorialTarget name="formation.dancerCount" style={styles.row}>
       <View style={styles.texts}>
-        <Text variant="bodyStrong">{t("formation.dancers.onStage")}</Text>
-        <Text variant="bodySmall" color="textSecondary">
+        <Text variant="bodyStrong" isCompact>
+          {t("formation.dancers.onStage")}
+        </Text>
+        <Text variant="bodySmall" color="textSecondary" isCompact>
           {t("formation.dancers.range", {
             min: MIN_DANCER_COUNT,
             max: MAX_DANCER_COUNT,

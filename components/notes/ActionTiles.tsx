@@ -12,6 +12,7 @@ import {
   sizes,
   spacing,
 } from "@/lib/theme/tokens";
+import { useIsTextEnlarged } from "@/lib/ui/use-is-text-enlarged";
 
 type TileAction = {
   label: string;
@@ -22,16 +23,32 @@ type TileAction = {
   onPress: () => void;
 };
 
-/** A row of equally wide buttons, each with an icon above its label. */
+/** Tiles are equally wide unless a label has a longer word, which would break in the middle. */
+const MAX_EQUAL_WIDTH_WORD_LENGTH = 8;
+
+function getFlexGrow(label: string): number {
+  const wordLengths = label.split(" ").map((word) => word.length);
+  return Math.max(MAX_EQUAL_WIDTH_WORD_LENGTH, ...wordLengths);
+}
+
+/** A row of buttons, each with an icon above its label. Enlarged text gets two columns. */
 export function ActionTiles({ actions }: { actions: TileAction[] }): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
+  const flexBasis = useIsTextEnlarged() ? "40%" : 0;
   return (
     <View style={styles.row}>
       {actions.map(({ icon, isDestructive, ...props }) => {
         const color = isDestructive ? "danger" : "primary";
         return (
-          <Touchable key={props.label} style={styles.tile} {...props}>
+          <Touchable
+            key={props.label}
+            style={[
+              styles.tile,
+              { flexBasis, flexGrow: getFlexGrow(props.label) },
+            ]}
+            {...props}
+          >
             {typeof icon === "string" ? (
               <Text variant="button" color={color} isCompact>
                 {icon}
@@ -56,15 +73,13 @@ export function ActionTiles({ actions }: { actions: TileAction[] }): ReactNode {
 
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
-    row: { flexDirection: "row", gap: 6 },
+    row: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
     tile: {
-      flex: 1,
       minHeight: sizes.button,
       alignItems: "center",
-      justifyContent: "center",
       gap: spacing.xxs,
       paddingHorizontal: spacing.xxs,
-      paddingVertical: 6,
+      paddingVertical: 7,
       borderRadius: radius.input,
       borderWidth: 1,
       borderColor: colors.border,

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { Text } from "@/components/ui/Text";
+import { LimitedTextScale, Text } from "@/components/ui/Text";
 import { useFormatters } from "@/lib/i18n/formatters";
 import type { Song } from "@/lib/library/song";
 import { getGridAtom } from "@/lib/library/song-layout";
@@ -60,33 +60,35 @@ export function ImportFooter({
 
   if (!fitted) return <Banner message={t("notes.import.songTooShort")} />;
   return (
-    <View style={styles.footer}>
-      {note.fingerprint === song.fingerprint ? (
-        <Text variant="bodySmall" color="textSecondary" isCentered>
-          {t("notes.import.ownCopy")}
-        </Text>
-      ) : (
-        <ShiftBanner shift={fitted.shift} />
-      )}
-      {freeNumber ? (
-        <Button
-          label={t("notes.import.saveTo", { slotNumber: freeNumber })}
-          onPress={() => saveToSlot(freeNumber, fitted.layout)}
-        />
-      ) : (
-        <Button
-          label={t("notes.import.saveFull")}
-          onPress={() => setIsReplacing(true)}
-        />
-      )}
-      {isReplacing && (
-        <ReplaceSlotSheet
-          slots={slots}
-          onReplace={(slotNumber) => saveToSlot(slotNumber, fitted.layout)}
-          onClose={() => setIsReplacing(false)}
-        />
-      )}
-    </View>
+    <LimitedTextScale>
+      <View style={styles.footer}>
+        {note.fingerprint === song.fingerprint ? (
+          <Text variant="bodySmall" color="textSecondary" isCentered>
+            {t("notes.import.ownCopy")}
+          </Text>
+        ) : (
+          <ShiftBanner shift={fitted.shift} />
+        )}
+        {freeNumber ? (
+          <Button
+            label={t("notes.import.saveTo", { slotNumber: freeNumber })}
+            onPress={() => saveToSlot(freeNumber, fitted.layout)}
+          />
+        ) : (
+          <Button
+            label={t("notes.import.saveFull")}
+            onPress={() => setIsReplacing(true)}
+          />
+        )}
+        {isReplacing && (
+          <ReplaceSlotSheet
+            slots={slots}
+            onReplace={(slotNumber) => saveToSlot(slotNumber, fitted.layout)}
+            onClose={() => setIsReplacing(false)}
+          />
+        )}
+      </View>
+    </LimitedTextScale>
   );
 }
 

@@ -93,6 +93,6 @@ export function PlayerMenuSheet({
 }
 
 const styles = StyleSheet.create({
-  history: { flexDirection: "row", gap: spacing.sm },
-  historyButton: { flex: 1 },
+  history: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  historyButton: { flexGrow: 1, minWidth: "40%" },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Banner } from "@/components/ui/Banner";
+import { LimitedTextScale } from "@/components/ui/Text";
 import { getIsCountUncertainAtom } from "@/lib/library/song-analysis";
 import { usePlayback } from "@/lib/playback/use-playback";
 import { icons } from "@/lib/theme/icons";
@@ -20,16 +21,18 @@ export function UncertainCountHint(): ReactNode {
   if (!isUncertain || grid?.source !== "auto") return null;
   return (
     <View style={styles.hint}>
-      <Banner
-        tint="warning"
-        icon={icons.countOne}
-        message={t("player.uncertain.message")}
-        action={{
-          label: t("player.uncertain.dismiss"),
-          icon: icons.close,
-          onPress: () => setIsUncertain(false),
-        }}
-      />
+      <LimitedTextScale>
+        <Banner
+          tint="warning"
+          icon={icons.countOne}
+          message={t("player.uncertain.message")}
+          action={{
+            label: t("player.uncertain.dismiss"),
+            icon: icons.close,
+            onPress: () => setIsUncertain(false),
+          }}
+        />
+      </LimitedTextScale>{" "}
     </View>
   );
 }

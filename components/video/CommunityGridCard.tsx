@@ -8,7 +8,7 @@ import { Badge } from "@/components/ui/Badge";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { PhraseStrip } from "@/components/ui/PhraseStrip";
-import { Text } from "@/components/ui/Text";
+import { LimitedTextScale, Text } from "@/components/ui/Text";
 import { useFormatters } from "@/lib/i18n/formatters";
 import { createThemedStyles } from "@/lib/theme/theme";
 import { spacing } from "@/lib/theme/tokens";
@@ -40,60 +40,59 @@ export function CommunityGridCard({
       testID="community-grid"
       style={[styles.card, isFirst && styles.first]}
     >
-      <View style={styles.row}>
-        <Avatar handle={handle} size={40} />
-        <View style={styles.texts}>
-          <View style={styles.author}>
-            <Text variant="bodyStrong" numberOfLines={1} style={styles.handle}>
+      <LimitedTextScale>
+        <View style={styles.row}>
+          <Avatar handle={handle} size={40} />
+          <View style={styles.texts}>
+            <Text variant="bodyStrong" isCompact>
               @{handle}
             </Text>
-            {grid.isOwn && <Badge label={t("video.grids.own")} />}
-            {isMostUsed && (
-              <Badge label={t("video.grids.mostUsed")} tint="warning" />
-            )}
+            <Text variant="bodySmall" color="textSecondary">
+              {t("video.grids.facts", {
+                bpm: formatBpm(grid.bpm),
+                count: grid.useCount,
+              })}
+            </Text>
           </View>
-          <Text variant="bodySmall" color="textSecondary">
-            {t("video.grids.facts", {
-              bpm: formatBpm(grid.bpm),
-              count: grid.useCount,
-            })}
-          </Text>
+          <MenuButton
+            label={t("video.grids.menuLabel", { handle })}
+            onPress={onOpenMenu}
+          />
+          <Button
+            label={t("video.grids.use")}
+            aria-label={t("video.grids.useLabel", { handle })}
+            variant={isFirst ? "primary" : "tonal"}
+            isSmall
+            isLoading={isLoading}
+            onPress={onUse}
+            style={styles.useButton}
+          />
         </View>
-        <MenuButton
-          label={t("video.grids.menuLabel", { handle })}
-          onPress={onOpenMenu}
-        />
-        <Button
-          label={t("video.grids.use")}
-          aria-label={t("video.grids.useLabel", { handle })}
-          variant={isFirst ? "primary" : "tonal"}
-          isSmall
-          isLoading={isLoading}
-          onPress={onUse}
-          style={styles.useButton}
-        />
+      </LimitedTextScale>
+      <View style={styles.footer}>
+        <View style={styles.strip}>
+          <PhraseStrip phraseBeatCounts={grid.phraseBeatCounts} />
+        </View>
+        {grid.isOwn && <Badge label={t("video.grids.own")} />}
+        {isMostUsed && (
+          <Badge label={t("video.grids.mostUsed")} tint="warning" />
+        )}
       </View>
-      <PhraseStrip phraseBeatCounts={grid.phraseBeatCounts} />
     </Card>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
-    card: { gap: 10, padding: spacing.md, paddingBottom: 14 },
+    card: { gap: spacing.sm, padding: spacing.md },
     first: {
       borderColor: colors.primary,
       boxShadow: `0 0 0 1px ${colors.primary}`,
     },
     row: { flexDirection: "row", alignItems: "center" },
     texts: { flex: 1, marginLeft: 10 },
-    author: {
-      flexDirection: "row",
-      flexWrap: "wrap",
-      alignItems: "center",
-      columnGap: 6,
-    },
-    handle: { flexShrink: 1 },
+    footer: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+    strip: { flex: 1 },
     useButton: { minWidth: 60 },
   }),
 );

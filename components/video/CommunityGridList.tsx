@@ -1,15 +1,17 @@
 import { useAtomValue } from "jotai";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { RequestErrorBanner } from "@/components/account/RequestErrorBanner";
 import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
 import { SectionHeader } from "@/components/ui/SectionHeader";
-import { StateCard } from "@/components/ui/StateCard";
+import { Text } from "@/components/ui/Text";
 import { accountAtom } from "@/lib/account/account";
 import { useRequireAccount } from "@/lib/account/use-require-account";
 import { icons } from "@/lib/theme/icons";
+import { spacing } from "@/lib/theme/tokens";
 import type { CommunityGrid } from "@/lib/video/community-grid";
 import { useCommunityGrids } from "@/lib/video/grid-queries";
 
@@ -41,7 +43,9 @@ export function CommunityGridList({
           <Button
             label={t("video.grids.signIn")}
             icon={icons.signIn}
+            isSmall
             onPress={() => requireAccount()}
+            style={styles.button}
           />
         </MessageCard>
       );
@@ -81,16 +85,23 @@ export function CommunityGridList({
 
 type MessageCardProps = { name: "signedOut" | "empty"; children?: ReactNode };
 
-/** Has no artwork, since the video is above it. */
+/** Smaller than a `StateCard`, to fit under the video on a small phone. */
 function MessageCard({ name, children }: MessageCardProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <StateCard
-      title={t(`video.grids.${name}.title`)}
-      body={t(`video.grids.${name}.body`)}
-      artwork={<View />}
-    >
+    <Card style={styles.message}>
+      <Text role="heading" variant="bodyStrong" isCentered>
+        {t(`video.grids.${name}.title`)}
+      </Text>
+      <Text variant="bodySmall" color="textSecondary" isCentered>
+        {t(`video.grids.${name}.body`)}
+      </Text>
       {children}
-    </StateCard>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  message: { gap: spacing.xxs, padding: spacing.md },
+  button: { marginTop: spacing.sm },
+});

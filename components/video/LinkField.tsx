@@ -8,6 +8,7 @@ import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import { TextField } from "@/components/ui/TextField";
+import { LimitedTextScale } from "@/components/ui/Text";
 import { icons } from "@/lib/theme/icons";
 import { useTheme } from "@/lib/theme/theme";
 import { spacing } from "@/lib/theme/tokens";
@@ -46,12 +47,14 @@ export function LinkField({ text, onChangeText }: LinkFieldProps): ReactNode {
       />
     </>
   ) : (
-    <Button
-      label={t("video.link.paste")}
-      variant="tonal"
-      isSmall
-      onPress={() => void getStringAsync().then(changeText)}
-    />
+    <LimitedTextScale>
+      <Button
+        label={t("video.link.paste")}
+        variant="tonal"
+        isSmall
+        onPress={() => void getStringAsync().then(changeText)}
+      />
+    </LimitedTextScale>
   );
 
   return (

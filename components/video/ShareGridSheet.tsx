@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { RulesSheet } from "@/components/moderation/RulesSheet";
 import { Sheet } from "@/components/ui/Sheet";
+import { LimitedTextScale } from "@/components/ui/Text";
 import { accountAtom } from "@/lib/account/account";
 import { useIsOnline } from "@/lib/api/connectivity";
 import type { Grid } from "@/lib/grid/grid";
@@ -78,7 +79,8 @@ function ShareForm({
       title={t("video.share.title")}
       overline={song.title}
       footer={
-        <>
+        <LimitedTextScale>
+          {" "}
           <ShareNotice
             error={error}
             otherHandle={otherHandle}
@@ -95,7 +97,7 @@ function ShareForm({
             onWithdraw={ownGrid && (() => setWithdrawnGridId(ownGrid.id))}
             onClose={onClose}
           />
-        </>
+        </LimitedTextScale>
       }
       onClose={onClose}
     >

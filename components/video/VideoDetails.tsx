@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
+import { LimitedTextScale } from "@/components/ui/Text";
 import { icons } from "@/lib/theme/icons";
 import { spacing } from "@/lib/theme/tokens";
 import type { AddVideoParams } from "@/lib/video/add-video-route";
@@ -78,25 +79,27 @@ export function VideoDetails({
         )}
       </ScrollBody>
       <View style={styles.footer}>
-        {purpose === "note" ? (
-          <Button
-            label={t("video.preview.add")}
-            icon={icons.add}
-            disabled={!video}
-            onPress={() => video && addAndGoBack(video)}
-          />
-        ) : (
-          <Button
-            label={t(
-              hasGrid ? "video.preview.open" : "video.preview.tapMyself",
-            )}
-            icon={hasGrid ? icons.playCircle : icons.tap}
-            variant="outline"
-            disabled={!video}
-            onPress={() => video && openPlayer(video)}
-          />
-        )}
-      </View>
+        <LimitedTextScale>
+          {purpose === "note" ? (
+            <Button
+              label={t("video.preview.add")}
+              icon={icons.add}
+              disabled={!video}
+              onPress={() => video && addAndGoBack(video)}
+            />
+          ) : (
+            <Button
+              label={t(
+                hasGrid ? "video.preview.open" : "video.preview.tapMyself",
+              )}
+              icon={hasGrid ? icons.playCircle : icons.tap}
+              variant="outline"
+              disabled={!video}
+              onPress={() => video && openPlayer(video)}
+            />
+          )}
+        </LimitedTextScale>
+      </View>{" "}
     </>
   );
 }

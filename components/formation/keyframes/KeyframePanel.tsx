@@ -10,6 +10,7 @@ import type { Grid } from "@/lib/grid/grid";
 import { usePlayback } from "@/lib/playback/use-playback";
 import { icons } from "@/lib/theme/icons";
 import { sizes, spacing } from "@/lib/theme/tokens";
+import { useIsTextEnlarged } from "@/lib/ui/use-is-text-enlarged";
 
 import { useEditorMetrics } from "../use-editor-metrics";
 import { DancerToolbar } from "./DancerToolbar";
@@ -46,6 +47,7 @@ function EditingTools({
   inlineGrid,
 }: KeyframePanelProps): ReactNode {
   const { t } = useTranslation();
+  const isTextEnlarged = useIsTextEnlarged();
   const { selectionAtom, transferAtom } = useFormationEditor();
   const { timelineHeight } = useEditorMetrics();
   const selection = useAtomValue(selectionAtom);
@@ -71,7 +73,10 @@ function EditingTools({
         {transfer ? (
           <TransferBar transfer={transfer} grid={grid} />
         ) : (
-          <KeyframeBar grid={grid} hasShortcuts={!inlineGrid} />
+          <KeyframeBar
+            grid={grid}
+            hasShortcuts={!inlineGrid && !isTextEnlarged}
+          />
         )}
         {inlineGrid && !transfer && (
           <IconButton

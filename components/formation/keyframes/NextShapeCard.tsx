@@ -13,6 +13,7 @@ import type { CountState } from "@/lib/playback/count-state";
 import { usePlayback } from "@/lib/playback/use-playback";
 import { createThemedStyles, useTheme } from "@/lib/theme/theme";
 import { radius, spacing } from "@/lib/theme/tokens";
+import { useIsTextEnlarged } from "@/lib/ui/use-is-text-enlarged";
 
 import { ShapeThumbnail } from "../ShapeThumbnail";
 import { getFloorColor } from "../stage/StageFrame";
@@ -50,6 +51,7 @@ function NextShapeDetails({
   const textStyle = {
     color: getCountTones(useTheme(), state).surroundTone.onSolid,
   };
+  const isTextEnlarged = useIsTextEnlarged();
   const next = findNextShape(formation, state.beatIndex, loop);
   return (
     <View style={styles.row}>
@@ -57,7 +59,11 @@ function NextShapeDetails({
         <Text variant="overline" isCompact style={textStyle}>
           {title} · {shortOverline}
         </Text>
-        <Text variant="title" isCompact style={textStyle}>
+        <Text
+          variant={isTextEnlarged ? "bodyStrong" : "title"}
+          isCompact
+          style={textStyle}
+        >
           {t(`formation.playback.${next ? "nextShape" : "holdShape"}`)}
         </Text>
         {next && (

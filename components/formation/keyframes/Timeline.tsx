@@ -98,7 +98,7 @@ const useStyles = createThemedStyles(({ colors }) =>
     add: {
       width: 48,
       height: "100%",
-      marginLeft: spacing.xxs,
+      marginLeft: spacing.xs,
       borderStyle: "dashed",
       borderColor: colors.borderStrong,
     },

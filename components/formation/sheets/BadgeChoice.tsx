@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { Touchable, type TouchableProps } from "@/components/ui/Touchable";
 import type { Dancer } from "@/lib/formation/formation";
 import { createThemedStyles } from "@/lib/theme/theme";
-import { radius, sizes } from "@/lib/theme/tokens";
+import { radius, sizes, spacing } from "@/lib/theme/tokens";
 
 import { DancerBadge } from "../DancerBadge";
 
@@ -31,8 +31,20 @@ export function BadgeChoice({
   );
 }
 
+/** Wraps `BadgeChoice`s, eight to a row. */
+export function BadgeChoiceGroup(props: Omit<ViewProps, "style">): ReactNode {
+  return <View style={useStyles().group} {...props} />;
+}
+
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
+    // The negative margin fits eight targets into one row on a 360 pt screen.
+    group: {
+      flexDirection: "row",
+      flexWrap: "wrap",
+      justifyContent: "center",
+      marginHorizontal: -spacing.md,
+    },
     target: {
       width: sizes.touchTarget,
       height: sizes.touchTarget,

@@ -11,6 +11,7 @@ import { useFormationEditor } from "@/lib/formation/use-formation-editor";
 import { icons } from "@/lib/theme/icons";
 import { createThemedStyles, useTheme } from "@/lib/theme/theme";
 import { radius, sizes, spacing } from "@/lib/theme/tokens";
+import { useIsTextEnlarged } from "@/lib/ui/use-is-text-enlarged";
 
 import { DancerBadge } from "../DancerBadge";
 
@@ -30,6 +31,9 @@ export function DancerList({ dancers, onPress }: DancerListProps): ReactNode {
   const selectedId = useAtomValue(useFormationEditor().selectionAtom)?.dancerId;
   const columnCount = Math.ceil(dancers.length / ROW_COUNT);
   const hasNames = columnCount <= MAX_NAMED_COLUMN_COUNT;
+  const isTextEnlarged = useIsTextEnlarged();
+  const hasIcons =
+    columnCount <= MAX_ICON_COLUMN_COUNT && !(hasNames && isTextEnlarged);
   // Rounding down keeps a row's total within 100%, so that its last cell cannot wrap.
   const width = `${Math.floor(1000 / columnCount) / 10}%` as const;
   return (
@@ -47,11 +51,16 @@ export function DancerList({ dancers, onPress }: DancerListProps): ReactNode {
           >
             <DancerBadge dancer={dancer} diameter={34} />
             {hasNames && (
-              <Text color="textSecondary" isCompact style={styles.name}>
+              <Text
+                color="textSecondary"
+                isCompact
+                ellipsizeMode="middle"
+                style={styles.name}
+              >
                 {t("formation.dancers.numbered", { number: index + 1 })}
               </Text>
             )}
-            {columnCount <= MAX_ICON_COLUMN_COUNT && (
+            {hasIcons && (
               <Icon
                 symbol={icons.edit}
                 size={20}

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
@@ -17,7 +16,7 @@ import { useFormationEditor } from "@/lib/formation/use-formation-editor";
 import { useTheme } from "@/lib/theme/theme";
 import { countCharacters } from "@/lib/ui/text";
 
-import { BadgeChoice } from "./BadgeChoice";
+import { BadgeChoice, BadgeChoiceGroup } from "./BadgeChoice";
 
 type DancerSheetProps = {
   dancers: Dancer[];
@@ -82,7 +81,7 @@ export function DancerSheet({
         onSubmitEditing={saveDancer}
       />
       <Text variant="bodySmallStrong">{t("formation.dancers.color")}</Text>
-      <View role="radiogroup" style={styles.colors}>
+      <BadgeChoiceGroup role="radiogroup">
         {DANCER_TONE_NAMES.map((toneName) => {
           const { solid } = tones[toneName];
           return (
@@ -96,7 +95,7 @@ export function DancerSheet({
             />
           );
         })}
-      </View>
+      </BadgeChoiceGroup>
       {dancers.length > MIN_DANCER_COUNT && (
         <Button
           label={t("formation.dancers.remove")}
@@ -108,13 +107,3 @@ export function DancerSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  // The negative margin fits all eight targets into one row on a 360 pt screen.
-  colors: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "space-evenly",
-    marginHorizontal: -12,
-  },
-});

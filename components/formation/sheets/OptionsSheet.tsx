@@ -24,7 +24,7 @@ import type { Grid } from "@/lib/grid/grid";
 import { usePlayback } from "@/lib/playback/use-playback";
 import { spacing } from "@/lib/theme/tokens";
 
-import { BadgeChoice } from "./BadgeChoice";
+import { BadgeChoice, BadgeChoiceGroup } from "./BadgeChoice";
 
 const VIEWPOINTS = ["audience", "dancers"] as const;
 
@@ -91,7 +91,7 @@ function FollowedDancerPicker({ dancers }: { dancers: Dancer[] }): ReactNode {
         title={t("formation.options.follow")}
         detail={t("formation.options.followHint")}
       />
-      <View style={styles.dancers}>
+      <BadgeChoiceGroup>
         {dancers.map((dancer) => {
           const isFollowed = dancer.id === followedId;
           return (
@@ -105,7 +105,7 @@ function FollowedDancerPicker({ dancers }: { dancers: Dancer[] }): ReactNode {
             />
           );
         })}
-      </View>
+      </BadgeChoiceGroup>
     </>
   );
 }
@@ -158,5 +158,4 @@ function DeleteFormationSheet({ onClose }: { onClose: () => void }): ReactNode {
 const styles = StyleSheet.create({
   playback: { minHeight: 48, flexDirection: "row", gap: spacing.sm },
   speed: { flexGrow: 1, flexBasis: 136 },
-  dancers: { flexDirection: "row", flexWrap: "wrap" },
 });

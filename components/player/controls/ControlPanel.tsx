@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { LimitedTextScale } from "@/components/ui/Text";
 import { createThemedStyles } from "@/lib/theme/theme";
 import { radius, spacing } from "@/lib/theme/tokens";
 
@@ -16,7 +17,7 @@ export function ControlPanel({ children }: { children: ReactNode }): ReactNode {
     <View
       style={[styles.panel, { gap, paddingTop: gap * 1.5 - 1, paddingBottom }]}
     >
-      {children}
+      <LimitedTextScale>{children}</LimitedTextScale>{" "}
     </View>
   );
 }

@@ -19,8 +19,9 @@ import { CountCardFrame } from "./CountCardFrame";
 import { MemoPanel } from "./MemoPanel";
 import { useCountHeading } from "./use-count-heading";
 
-/** Below these heights, the heading shares one line, and then the memos do. */
-const MIN_STACKED_HEADING_HEIGHT = 160;
+/** Below these heights, the text is smaller, the heading shares one line, and the memos do. */
+const MIN_LARGE_TEXT_HEIGHT = 160;
+const MIN_STACKED_HEADING_HEIGHT = 130;
 const MIN_TWO_MEMO_HEIGHT = 120;
 /** A longer phrase name is set smaller, so that more of it fits. */
 const MAX_LARGE_TITLE_LENGTH = 9;
@@ -33,11 +34,16 @@ export function CountCard({ height }: { height: number }): ReactNode {
   const theme = useTheme();
   if (!state) return null;
   const color = getCountTones(theme, state).surroundTone.onSolid;
-  const isDense = height < MIN_STACKED_HEADING_HEIGHT;
+  const isDense = height < MIN_LARGE_TEXT_HEIGHT;
   return (
     <View>
       <CountCardFrame state={state} height={height}>
-        <Heading state={state} color={color} isDense={isDense} />
+        <Heading
+          state={state}
+          color={color}
+          isDense={isDense}
+          isStacked={height >= MIN_STACKED_HEADING_HEIGHT}
+        />
         <MemoPanel
           state={state}
           lineCount={height < MIN_TWO_MEMO_HEIGHT ? 1 : 2}
@@ -59,50 +65,48 @@ export function CountCard({ height }: { height: number }): ReactNode {
   );
 }
 
-type HeadingProps = { state: CountState; color: string; isDense: boolean };
+type HeadingProps = {
+  state: CountState;
+  color: string;
+  isDense: boolean;
+  isStacked: boolean;
+};
 
-function Heading({ state, color, isDense }: HeadingProps): ReactNode {
+function Heading({
+  state,
+  color,
+  isDense,
+  isStacked,
+}: HeadingProps): ReactNode {
   const { title, overline, shortOverline } = useCountHeading(state);
-  if (isDense) {
-    return (
-      <View style={[styles.line, styles.besideButton, styles.denseHeading]}>
-        <Text
-          variant="headline"
-          isCompact
-          style={[styles.shrinking, { color }]}
-        >
-          {title}
-        </Text>
-        <View style={styles.line}>
-          {state.warning && (
-            <Icon symbol={icons.bolt} size={14} color={color} />
-          )}
-          <Text variant="overline" isCompact style={{ color }}>
-            {shortOverline}
-          </Text>
-        </View>
-      </View>
-    );
-  }
-  return (
-    <View>
-      <View style={[styles.line, styles.besideButton]}>
-        {state.warning && <Icon symbol={icons.bolt} size={14} color={color} />}
-        <Text
-          variant="overline"
-          isCompact
-          style={[styles.shrinking, { color }]}
-        >
-          {overline}
-        </Text>
-      </View>
-      <Text
-        variant={title.length > MAX_LARGE_TITLE_LENGTH ? "title" : "display"}
-        isCompact
-        style={[styles.besideButton, { color }]}
-      >
-        {title}
+  const largeVariant =
+    title.length > MAX_LARGE_TITLE_LENGTH ? "title" : "display";
+  const titleText = (
+    <Text
+      variant={isDense ? "headline" : largeVariant}
+      isCompact
+      style={[!isStacked && styles.inlineTitle, { color }]}
+    >
+      {title}
+    </Text>
+  );
+  const overlineRow = (
+    <View style={[styles.line, styles.shrinking]}>
+      {state.warning && <Icon symbol={icons.bolt} size={14} color={color} />}
+      <Text variant="overline" isCompact style={[styles.shrinking, { color }]}>
+        {isDense ? shortOverline : overline}
       </Text>
+    </View>
+  );
+  return isStacked ? (
+    <View style={styles.besideButton}>
+      {overlineRow}
+      {titleText}
+    </View>
+  ) : (
+    <View style={[styles.line, styles.besideButton, styles.inlineHeading]}>
+      {titleText}
+      {overlineRow}
     </View>
   );
 }
@@ -127,7 +131,8 @@ const FullscreenButton = memo(function FullscreenButton({
 
 const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", gap: spacing.xxs },
-  denseHeading: { gap: spacing.sm },
+  inlineHeading: { gap: spacing.sm },
+  inlineTitle: { maxWidth: "64%" },
   besideButton: { marginRight: spacing.xl },
   shrinking: { flexShrink: 1 },
   button: {

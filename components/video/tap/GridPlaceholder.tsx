@@ -8,6 +8,8 @@ import { BEATS_PER_MEASURE } from "@/lib/grid/grid";
 import { createThemedStyles } from "@/lib/theme/theme";
 import { radius, spacing } from "@/lib/theme/tokens";
 
+const CELL_SIZE = 34;
+
 /** The outline of one bar, shown until the taps give a tempo. */
 export function GridPlaceholder(): ReactNode {
   const { t } = useTranslation();
@@ -38,13 +40,18 @@ const useStyles = createThemedStyles(({ colors }) =>
       flex: 1,
       alignItems: "center",
       justifyContent: "center",
-      gap: spacing.xs,
+      gap: spacing.xxs,
+      paddingVertical: spacing.xs,
       overflow: "hidden",
     },
-    bar: { flexDirection: "row", gap: spacing.xs },
+    bar: {
+      flexBasis: CELL_SIZE,
+      flexShrink: 1,
+      flexDirection: "row",
+      gap: spacing.xs,
+    },
     cell: {
-      width: 34,
-      height: 34,
+      width: CELL_SIZE,
       borderRadius: radius.cell,
       backgroundColor: colors.border,
     },

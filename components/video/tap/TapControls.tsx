@@ -12,7 +12,6 @@ import { TapSurface } from "@/components/ui/TapSurface";
 import { MAX_TAP_COUNT } from "@/lib/grid/tap-tempo";
 import { useFormatters } from "@/lib/i18n/formatters";
 import { usePlayback } from "@/lib/playback/use-playback";
-import { icons } from "@/lib/theme/icons";
 import { createThemedStyles, useTheme } from "@/lib/theme/theme";
 import { radius, sizes, spacing } from "@/lib/theme/tokens";
 import { isRunActive, type TapSession } from "@/lib/video/tap-session";
@@ -85,7 +84,6 @@ export function TapControls({
         />
         <Button
           label={saveLabel}
-          icon={icons.check}
           disabled={!tappedGrid}
           onPress={saveGrid}
           style={styles.saveButton}
