@@ -8,7 +8,7 @@ const TAP_ERRORS_MS = [-30, 22, 5, -12, 40, -25, 14, -8];
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-async function startCalibration(speed) {
+async function playCalibrationClicks(speed) {
   const services = createPlaybackServices();
   const calibration = startCalibration(services, {
     songId: "song-1",
@@ -39,7 +39,8 @@ test.each([
 ])(
   "measures a %s ms delay to within 40 ms at speed %s",
   async (delayMs, speed) => {
-    const { calibration, player, fileStore } = await startCalibration(speed);
+    const { calibration, player, fileStore } =
+      await playCalibrationClicks(speed);
     const clickTimesMs = findClickTimesMs(
       fileStore.readUri(player.getSource().uri),
     );
@@ -65,7 +66,7 @@ test("taps ahead of the click give no negative delay", () => {
 });
 
 test("removes its click file when it stops", async () => {
-  const { calibration, fileStore } = await startCalibration(1);
+  const { calibration, fileStore } = await playCalibrationClicks(1);
   calibration.stop();
   await jest.advanceTimersByTimeAsync(0);
   expect(fileStore.listPaths()).toEqual([]);
