@@ -51,9 +51,7 @@ export function ImportPreview({ note }: { note: Note }): ReactNode {
       footer={footer}
     >
       <NotePreviewCard note={note} />
-      <TutorialTarget name="importSongs">
-        <SectionHeader title={t("notes.import.attachTo")} />
-      </TutorialTarget>
+      <SectionHeader title={t("notes.import.attachTo")} />
       {matches.length > 0 && (
         <SongChoices
           matches={matches}
@@ -62,7 +60,10 @@ export function ImportPreview({ note }: { note: Note }): ReactNode {
         />
       )}
       {matches[0]?.kind !== "exact" && (
-        <AddSongOptions note={note} onAdd={() => setChosenId(null)} />
+        // It is the last choice, and so the first in an empty Library.
+        <TutorialTarget name={`importSong.${matches.length}`}>
+          <AddSongOptions note={note} onAdd={() => setChosenId(null)} />
+        </TutorialTarget>
       )}
     </Screen>
   );

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { SongArtwork } from "@/components/library/SongArtwork";
+import { TutorialTarget } from "@/components/tutorial/TutorialTarget";
 import { Badge } from "@/components/ui/Badge";
 import { ListCard } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
@@ -62,21 +63,22 @@ export function SongChoices({
       )}
       {visible.length > 0 && (
         <ListCard role="radiogroup" aria-label={t("notes.import.attachTo")}>
-          {visible.map(({ song, kind }) => (
-            <ListRow
-              key={song.id}
-              title={song.title}
-              subtitle={[
-                t(`common.style.${song.style}`),
-                song.gridSummary && formatBpm(song.gridSummary.bpm),
-              ]
-                .filter(Boolean)
-                .join(" · ")}
-              leading={<SongArtwork song={song} size={42} />}
-              trailing={badges[kind]}
-              isSelected={song === selected?.song}
-              onPress={() => onSelect(song.id)}
-            />
+          {visible.map(({ song, kind }, index) => (
+            <TutorialTarget key={song.id} name={`importSong.${index}`}>
+              <ListRow
+                title={song.title}
+                subtitle={[
+                  t(`common.style.${song.style}`),
+                  song.gridSummary && formatBpm(song.gridSummary.bpm),
+                ]
+                  .filter(Boolean)
+                  .join(" · ")}
+                leading={<SongArtwork song={song} size={42} />}
+                trailing={badges[kind]}
+                isSelected={song === selected?.song}
+                onPress={() => onSelect(song.id)}
+              />
+            </TutorialTarget>
           ))}
         </ListCard>
       )}

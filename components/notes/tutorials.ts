@@ -44,7 +44,7 @@ export const IMPORT_NOTE_TUTORIAL: Tutorial = {
   nameKey: "notes.import.title",
   steps: [
     {
-      target: "importSongs",
+      target: "importSong.0",
       icon: icons.music,
       titleKey: "notes.tutorial.attach.title",
       bodyKey: "notes.tutorial.attach.body",

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
 import { useAtomValue } from "jotai";
-import { useLayoutEffect, useRef, type ReactNode } from "react";
+import { useId, useLayoutEffect, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
   Keyboard,
@@ -65,6 +65,7 @@ export function SheetFrame({
   const { t } = useTranslation();
   const styles = useStyles();
   const sheetRef = useRef<BottomSheet>(null);
+  const sheetId = useId();
   const isFront = useIsFrontSheet();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
@@ -158,6 +159,8 @@ export function SheetFrame({
               />
             </View>
             <TutorialScrollView
+              // The host reuses this frame for a sheet that replaces it, which must start at the top.
+              key={sheetId}
               keyboardShouldPersistTaps="handled"
               style={styles.body}
               contentContainerStyle={styles.content}

@@ -13,6 +13,7 @@ import { usePlayback } from "@/lib/playback/use-playback";
 import { icons } from "@/lib/theme/icons";
 import { useTheme } from "@/lib/theme/theme";
 import { COMPACT_MAX_FONT_SCALE, sizes, spacing } from "@/lib/theme/tokens";
+import { useIsTextEnlarged } from "@/lib/ui/use-is-text-enlarged";
 
 import { getCountTones } from "./count-tones";
 import { CountCardFrame } from "./CountCardFrame";
@@ -32,9 +33,12 @@ export function CountCard({ height }: { height: number }): ReactNode {
   const state = useAtomValue(countStateAtom);
   const hasMemos = useAtomValue(getMemosAtom(songId)).length > 0;
   const theme = useTheme();
+  const isTextEnlarged = useIsTextEnlarged();
   if (!state) return null;
   const color = getCountTones(theme, state).surroundTone.onSolid;
   const isDense = height < MIN_LARGE_TEXT_HEIGHT;
+  const hasOneMemoLine =
+    height < MIN_TWO_MEMO_HEIGHT || (isDense && isTextEnlarged);
   return (
     <View>
       <CountCardFrame state={state} height={height}>
@@ -46,7 +50,7 @@ export function CountCard({ height }: { height: number }): ReactNode {
         />
         <MemoPanel
           state={state}
-          lineCount={height < MIN_TWO_MEMO_HEIGHT ? 1 : 2}
+          lineCount={hasOneMemoLine ? 1 : 2}
           isDense={isDense}
         />
         {!hasMemos && (
