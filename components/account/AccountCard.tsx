@@ -33,6 +33,7 @@ export function AccountCard(): ReactNode {
               account.handle ? `@${account.handle}` : t("account.handle.title")
             }
             subtitle={account.email}
+            isSingleLine
             leading={
               <Avatar
                 handle={account.handle ?? account.email}

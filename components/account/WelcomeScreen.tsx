@@ -1,11 +1,15 @@
 import { router, useFocusEffect } from "expo-router";
 import { useAtom, useSetAtom } from "jotai";
-import { useCallback, type ReactNode } from "react";
+import { useCallback, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { TutorialScrollContent } from "@/components/tutorial/TutorialScrollContent";
 import { Button } from "@/components/ui/Button";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { Text } from "@/components/ui/Text";
@@ -41,6 +45,7 @@ export function WelcomeScreen(): ReactNode {
   const insets = useSafeAreaInsets();
   const [isOnboarded, setIsOnboarded] = useAtom(isOnboardedAtom);
   const setSignInRequest = useSetAtom(signInRequestAtom);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
 
   useFocusEffect(
     useCallback(() => {
@@ -55,45 +60,48 @@ export function WelcomeScreen(): ReactNode {
 
   return (
     <KeyboardAwareScrollView
+      ref={scrollRef}
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       bounces={false}
       style={styles.screen}
       contentContainerStyle={styles.content}
     >
-      <View style={[styles.hero, { paddingTop: insets.top }]}>
-        <View style={styles.header}>
-          <ScreenHeader
-            title={t("account.welcome.appName")}
-            leading="logo"
-            tutorial={TUTORIAL}
+      <TutorialScrollContent scrollRef={scrollRef} style={styles.content}>
+        <View style={[styles.hero, { paddingTop: insets.top }]}>
+          <View style={styles.header}>
+            <ScreenHeader
+              title={t("account.welcome.appName")}
+              leading="logo"
+              tutorial={TUTORIAL}
+            />
+          </View>
+          <WelcomeArtwork />
+        </View>
+        <View
+          style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }]}
+        >
+          <View style={styles.texts}>
+            <Text variant="overline" color="primary">
+              {t("account.welcome.overline")}
+            </Text>
+            <Text role="heading" variant="display">
+              {t("account.welcome.title")}
+            </Text>
+            <Text color="textSecondary">{t("account.welcome.body")}</Text>
+          </View>
+          <SignInForm targetName="welcome.form" onCodeSent={openCodeEntry} />
+          <Button
+            label={t("account.welcome.skip")}
+            variant="text"
+            isSmall
+            onPress={() => setIsOnboarded(true)}
           />
-        </View>
-        <WelcomeArtwork />
-      </View>
-      <View
-        style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }]}
-      >
-        <View style={styles.texts}>
-          <Text variant="overline" color="primary">
-            {t("account.welcome.overline")}
+          <Text variant="caption" color="textSecondary" isCentered>
+            {t("account.welcome.footnote")}
           </Text>
-          <Text role="heading" variant="display">
-            {t("account.welcome.title")}
-          </Text>
-          <Text color="textSecondary">{t("account.welcome.body")}</Text>
         </View>
-        <SignInForm targetName="welcome.form" onCodeSent={openCodeEntry} />
-        <Button
-          label={t("account.welcome.skip")}
-          variant="text"
-          isSmall
-          onPress={() => setIsOnboarded(true)}
-        />
-        <Text variant="caption" color="textSecondary" isCentered>
-          {t("account.welcome.footnote")}
-        </Text>
-      </View>
+      </TutorialScrollContent>
     </KeyboardAwareScrollView>
   );
 }

@@ -66,7 +66,7 @@ export function CrewArtwork(): ReactNode {
         ))}
         <View style={[styles.dot, styles.userDot, getDotPosition(0)]}>
           <Text
-            variant="bodySmallStrong"
+            variant="caption"
             allowFontScaling={false}
             numberOfLines={1}
             style={{ color: tones.violet.onTint }}

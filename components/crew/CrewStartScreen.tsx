@@ -82,7 +82,9 @@ function NoCrewContent(): ReactNode {
       />
       <SectionHeader title={t("crew.join.section")} />
       <Card isPadded>
-        <InviteCodeForm />
+        <TutorialTarget name="crew.start.join">
+          <InviteCodeForm />
+        </TutorialTarget>
       </Card>
       {isCreating && <CreateCrewSheet onClose={() => setIsCreating(false)} />}
     </>

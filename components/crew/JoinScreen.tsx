@@ -17,7 +17,7 @@ import { icons } from "@/lib/theme/icons";
 
 import { CrewArtwork } from "./CrewArtwork";
 import { InviteCodeTiles } from "./InviteCodeTiles";
-import { JOIN_TUTORIAL } from "./tutorials";
+import { INVALID_INVITE_TUTORIAL, JOIN_TUTORIAL } from "./tutorials";
 
 function openCrewTab(): void {
   router.dismissTo("/crew");
@@ -36,7 +36,7 @@ export function JoinScreen(): ReactNode {
         <ScreenHeader
           title={t("crew.join.title")}
           leading="close"
-          tutorial={isCodeValid ? JOIN_TUTORIAL : undefined}
+          tutorial={isCodeValid ? JOIN_TUTORIAL : INVALID_INVITE_TUTORIAL}
         />
       }
     >
@@ -47,7 +47,9 @@ export function JoinScreen(): ReactNode {
           icon={icons.link}
           tint="warning"
         >
-          <Button label={t("crew.link.openCrew")} onPress={openCrewTab} />
+          <TutorialTarget name="crew.join.openCrew">
+            <Button label={t("crew.link.openCrew")} onPress={openCrewTab} />
+          </TutorialTarget>
         </StateCard>
       ) : (
         <StateCard

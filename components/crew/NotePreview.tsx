@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { PhraseStrip } from "@/components/ui/PhraseStrip";
-import { Text } from "@/components/ui/Text";
+import { LimitedTextScale, Text } from "@/components/ui/Text";
 import { createThemedStyles } from "@/lib/theme/theme";
 import { radius } from "@/lib/theme/tokens";
 
@@ -27,18 +27,20 @@ export function NotePreview({
   const styles = useStyles();
   return (
     <View style={styles.preview}>
-      <View style={styles.row}>
-        <SharedSongCover fingerprint={fingerprint} />
-        <View style={styles.texts}>
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {name}
-          </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {detail}
-          </Text>
+      <LimitedTextScale>
+        <View style={styles.row}>
+          <SharedSongCover fingerprint={fingerprint} />
+          <View style={styles.texts}>
+            <Text variant="bodyStrong" numberOfLines={2}>
+              {name}
+            </Text>
+            <Text variant="caption" color="textSecondary" numberOfLines={2}>
+              {detail}
+            </Text>
+          </View>
+          {action}
         </View>
-        {action}
-      </View>
+      </LimitedTextScale>
       {phraseBeatCounts && <PhraseStrip phraseBeatCounts={phraseBeatCounts} />}
     </View>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { MenuButton } from "@/components/moderation/MenuButton";
+import { TutorialTarget } from "@/components/tutorial/TutorialTarget";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import type { Post } from "@/lib/crew/crew-types";
@@ -16,12 +17,15 @@ import { UserLine } from "./UserLine";
 type PostCardProps = {
   crewId: string;
   post: Post;
+  /** Names the menu button as a tutorial target. */
+  menuTarget?: string;
   onOpenMenu: (post: Post) => void;
 };
 
 export function PostCard({
   crewId,
   post,
+  menuTarget,
   onOpenMenu,
 }: PostCardProps): ReactNode {
   const { t } = useTranslation();
@@ -33,10 +37,12 @@ export function PostCard({
         user={author}
         detail={formatElapsed(post.createdAt)}
         trailing={
-          <MenuButton
-            label={t("crew.post.menu", { handle: author.handle })}
-            onPress={() => onOpenMenu(post)}
-          />
+          <TutorialTarget name={menuTarget}>
+            <MenuButton
+              label={t("crew.post.menu", { handle: author.handle })}
+              onPress={() => onOpenMenu(post)}
+            />
+          </TutorialTarget>
         }
       />
       <View style={styles.content}>

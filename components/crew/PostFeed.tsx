@@ -37,17 +37,26 @@ export function PostFeed({
   const feed = { crewId: crew.id, threadKey: thread?.key ?? null };
   const listRef = useRef<FlashListRef<Row<Post>>>(null);
   const [menuPost, setMenuPost] = useState<Post | null>(null);
+  const posts = usePosts(feed);
+  const targetPostId = thread ? undefined : posts.items.at(0)?.id;
   const renderPost = useCallback(
     (post: Post) => (
-      <PostCard crewId={crew.id} post={post} onOpenMenu={setMenuPost} />
+      <PostCard
+        crewId={crew.id}
+        post={post}
+        menuTarget={
+          post.id === targetPostId ? "crew.board.postMenu" : undefined
+        }
+        onOpenMenu={setMenuPost}
+      />
     ),
-    [crew.id],
+    [crew.id, targetPostId],
   );
   return (
     <>
       <PagedListView
         ref={listRef}
-        list={usePosts(feed)}
+        list={posts}
         renderItem={renderPost}
         getKey={getPostKey}
         getType={getPostType}

@@ -52,6 +52,11 @@ const styles = StyleSheet.create({
     gap: 10,
   },
   texts: { flex: 1 },
-  name: { flexDirection: "row", alignItems: "center", gap: 6 },
+  name: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: 6,
+  },
   handle: { flexShrink: 1 },
 });

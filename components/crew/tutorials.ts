@@ -12,6 +12,7 @@ export const START_TUTORIAL: Tutorial = {
       bodyKey: "crew.tutorial.startBody",
     },
     {
+      target: "crew.start.join",
       icon: icons.invite,
       titleKey: "crew.tutorial.joinTitle",
       bodyKey: "crew.tutorial.joinBody",
@@ -42,6 +43,7 @@ export const CREW_TUTORIAL: Tutorial = {
       bodyKey: "crew.tutorial.inviteBody",
     },
     {
+      target: "crew.board.postMenu",
       icon: icons.shield,
       titleKey: "crew.tutorial.safetyTitle",
       bodyKey: "crew.tutorial.safetyBody",
@@ -75,8 +77,20 @@ export const JOIN_TUTORIAL: Tutorial = {
     {
       target: "crew.join.submit",
       icon: icons.invite,
-      titleKey: "crew.link.submit",
+      titleKey: "crew.link.title",
       bodyKey: "crew.tutorial.startBody",
+    },
+  ],
+};
+
+export const INVALID_INVITE_TUTORIAL: Tutorial = {
+  ...JOIN_TUTORIAL,
+  steps: [
+    {
+      target: "crew.join.openCrew",
+      icon: icons.invite,
+      titleKey: "crew.join.section",
+      bodyKey: "crew.tutorial.joinBody",
     },
   ],
 };

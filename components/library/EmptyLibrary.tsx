@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { UsageMeter } from "@/components/paywall/UsageMeter";
+import { TutorialTarget } from "@/components/tutorial/TutorialTarget";
 import { Button } from "@/components/ui/Button";
 import { Card, Divider } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
@@ -17,6 +18,7 @@ import { spacing } from "@/lib/theme/tokens";
 
 import { FirstSongCard } from "./FirstSongCard";
 import { SongArtwork } from "./SongArtwork";
+import { SONG_TARGET } from "./tutorials";
 
 export function EmptyLibrary(): ReactNode {
   const { t } = useTranslation();
@@ -34,43 +36,45 @@ export function EmptyLibrary(): ReactNode {
         title={t("library.empty.samplesTitle")}
         detail={t("library.notCounted")}
       />
-      <Card>
-        {SAMPLE_SONGS.map(
-          (
-            { sampleId, title, style, grid, durationMs, fingerprint },
-            sampleIndex,
-          ) => (
-            <Fragment key={sampleId}>
-              {sampleIndex > 0 && <Divider />}
-              <ListRow
-                title={title}
-                subtitle={`${t(`common.style.${style}`)} · ${formatBpm(grid.bpm)}`}
-                value={formatDuration(durationMs)}
-                leading={
-                  <View style={styles.cover}>
-                    <SongArtwork
-                      song={{
-                        fingerprint,
-                        media: { type: "sample", sampleId },
-                      }}
-                      size={44}
-                    />
-                  </View>
-                }
-                onPress={() => openSample(sampleId)}
-              />
-            </Fragment>
-          ),
-        )}
-        <Button
-          label={t("library.add.samples")}
-          icon={icons.playCircle}
-          variant="tonal"
-          isSmall
-          onPress={() => addMissingSamples()}
-          style={styles.samplesButton}
-        />
-      </Card>
+      <TutorialTarget name={SONG_TARGET}>
+        <Card>
+          {SAMPLE_SONGS.map(
+            (
+              { sampleId, title, style, grid, durationMs, fingerprint },
+              sampleIndex,
+            ) => (
+              <Fragment key={sampleId}>
+                {sampleIndex > 0 && <Divider />}
+                <ListRow
+                  title={title}
+                  subtitle={`${t(`common.style.${style}`)} · ${formatBpm(grid.bpm)}`}
+                  value={formatDuration(durationMs)}
+                  leading={
+                    <View style={styles.cover}>
+                      <SongArtwork
+                        song={{
+                          fingerprint,
+                          media: { type: "sample", sampleId },
+                        }}
+                        size={44}
+                      />
+                    </View>
+                  }
+                  onPress={() => openSample(sampleId)}
+                />
+              </Fragment>
+            ),
+          )}
+          <Button
+            label={t("library.add.samples")}
+            icon={icons.playCircle}
+            variant="tonal"
+            isSmall
+            onPress={() => addMissingSamples()}
+            style={styles.samplesButton}
+          />
+        </Card>
+      </TutorialTarget>
       <UsageMeter variant="summary" />
     </>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { TutorialTarget } from "@/components/tutorial/TutorialTarget";
 import { Badge } from "@/components/ui/Badge";
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
@@ -20,7 +21,7 @@ import { icons } from "@/lib/theme/icons";
 import { spacing } from "@/lib/theme/tokens";
 import { goBack } from "@/lib/ui/navigation";
 
-import { IMPORT_FAILURE_TUTORIAL } from "./tutorials";
+import { FAILURE_ACTIONS_TARGET, IMPORT_FAILURE_TUTORIAL } from "./tutorials";
 import { UnreadableFileArtwork } from "./UnreadableFileArtwork";
 
 type ImportFailureViewProps = {
@@ -36,7 +37,7 @@ export function ImportFailureView({
   const pickAnotherFile = useAddSongFile(request);
   const isFileAtFault = failure !== "diskFull" && failure !== "differentFile";
   const footer = (
-    <>
+    <TutorialTarget name={FAILURE_ACTIONS_TARGET} style={styles.actions}>
       <Button
         label={t("library.failed.pickAnother")}
         icon={icons.openFile}
@@ -50,7 +51,7 @@ export function ImportFailureView({
         isSmall
         onPress={goBack}
       />
-    </>
+    </TutorialTarget>
   );
   return (
     <Screen
@@ -122,5 +123,6 @@ function SupportedFiles(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  actions: { gap: spacing.sm },
   details: { alignItems: "center", gap: 10, marginTop: -spacing.sm },
 });

@@ -12,7 +12,7 @@ import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
-import { Text } from "@/components/ui/Text";
+import { LimitedTextScale, Text } from "@/components/ui/Text";
 import { danceStyleSchema, type DanceStyle } from "@/lib/grid/grid";
 import { formatDuration } from "@/lib/i18n/formatters";
 import type { TimedImportProgress } from "@/lib/library/use-song-import";
@@ -23,7 +23,11 @@ import { goBack } from "@/lib/ui/navigation";
 
 import { CountRing } from "./CountRing";
 import { ImportStages } from "./ImportStages";
-import { ADD_SONG_TUTORIAL, STYLE_CONTROL_TARGET } from "./tutorials";
+import {
+  ADD_SONG_TUTORIAL,
+  PROGRESS_TARGET,
+  STYLE_CONTROL_TARGET,
+} from "./tutorials";
 
 const MIN_TALL_SCREEN_HEIGHT = 780;
 const SECONDS_PER_MINUTE = 60;
@@ -70,7 +74,11 @@ export function ImportProgressView({
           tutorial={ADD_SONG_TUTORIAL}
         />
       }
-      footer={<ProgressFooter />}
+      footer={
+        <LimitedTextScale>
+          <ProgressFooter />
+        </LimitedTextScale>
+      }
     >
       <Card isPadded style={styles.card}>
         <CountRing
@@ -93,7 +101,7 @@ export function ImportProgressView({
               : `${fileName} · ${formatDuration(durationMs)}`}
           </Text>
         </View>
-        <View style={styles.texts}>
+        <TutorialTarget name={PROGRESS_TARGET} style={styles.texts}>
           <ProgressBar
             label={t("library.import.progress")}
             fraction={fraction}
@@ -110,7 +118,7 @@ export function ImportProgressView({
               </Text>
             )}
           </View>
-        </View>
+        </TutorialTarget>
         <TutorialTarget name={STYLE_CONTROL_TARGET}>
           <SegmentedControl
             label={t("library.import.style")}

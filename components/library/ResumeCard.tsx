@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import { Rings } from "@/components/ui/Rings";
-import { Text } from "@/components/ui/Text";
+import { LimitedTextScale, Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import {
   getBarNumber,
@@ -60,16 +60,18 @@ export function ResumeCard({ songId }: { songId: string }): ReactNode {
         onPress={() => openSong(song)}
       >
         <View style={styles.texts}>
-          <Text variant="overline" style={{ color: onSolid }}>
-            {t("library.resume.overline", { day })}
-          </Text>
-          <Text
-            variant="title"
-            numberOfLines={2}
-            style={[styles.title, { color: onSolid }]}
-          >
-            {song.title}
-          </Text>
+          <LimitedTextScale>
+            <Text variant="overline" style={{ color: onSolid }}>
+              {t("library.resume.overline", { day })}
+            </Text>
+            <Text
+              variant="title"
+              numberOfLines={2}
+              style={[styles.title, { color: onSolid }]}
+            >
+              {song.title}
+            </Text>
+          </LimitedTextScale>
           <SongFacts song={song} color={onSolid} />
         </View>
         <View style={styles.position}>

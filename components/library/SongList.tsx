@@ -14,10 +14,12 @@ import {
 } from "@/lib/library/library-items";
 import { icons } from "@/lib/theme/icons";
 import { spacing } from "@/lib/theme/tokens";
+import { useTutorialTarget } from "@/lib/tutorial/targets";
 
 import { FirstSongCard } from "./FirstSongCard";
 import { ResumeCard } from "./ResumeCard";
 import { SongRow } from "./SongRow";
+import { SONG_TARGET } from "./tutorials";
 
 function ItemContent({ item }: { item: LibraryItem }): ReactNode {
   const { t } = useTranslation();
@@ -44,10 +46,19 @@ function ItemContent({ item }: { item: LibraryItem }): ReactNode {
   }
 }
 
-function renderItem({ item }: { item: LibraryItem }) {
+function ItemRow({
+  item,
+  isFirstSong,
+}: {
+  item: LibraryItem;
+  isFirstSong: boolean;
+}): ReactNode {
+  const targetRef = useTutorialTarget(isFirstSong ? SONG_TARGET : undefined);
   return (
     <View style={styles.item}>
-      <ItemContent item={item} />
+      <View ref={targetRef} collapsable={!isFirstSong}>
+        <ItemContent item={item} />
+      </View>
     </View>
   );
 }
@@ -67,6 +78,7 @@ export function SongList(): ReactNode {
   const items = useAtomValue(libraryItemsAtom);
   const query = useAtomValue(searchQueryAtom);
   const listRef = useRef<FlashListRef<LibraryItem>>(null);
+  const firstSongItem = items.find(({ type }) => type === "song");
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -76,7 +88,9 @@ export function SongList(): ReactNode {
     <FlashList
       ref={listRef}
       data={items}
-      renderItem={renderItem}
+      renderItem={({ item }) => (
+        <ItemRow item={item} isFirstSong={item === firstSongItem} />
+      )}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       ListEmptyComponent={NoSearchResults}

@@ -9,15 +9,14 @@ import { librarySheetAtom } from "@/lib/library/library-sheet";
 import type { Song } from "@/lib/library/song";
 import { icons } from "@/lib/theme/icons";
 import { useTheme } from "@/lib/theme/theme";
-import { spacing } from "@/lib/theme/tokens";
 
-/** Lies over the corner of a song's card, because a screen reader cannot reach a nested button. */
+/** Lies over a song's card, because a screen reader cannot reach a nested button. */
 export function SongMenuButton({
   song,
   style,
 }: {
   song: Song;
-  style?: StyleProp<ViewStyle>;
+  style: StyleProp<ViewStyle>;
 }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -34,5 +33,5 @@ export function SongMenuButton({
 }
 
 const styles = StyleSheet.create({
-  button: { position: "absolute", right: spacing.xxs, bottom: spacing.xxs },
+  button: { position: "absolute" },
 });

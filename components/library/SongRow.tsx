@@ -24,7 +24,7 @@ import { SongMenuButton } from "./SongMenuButton";
 import { UnreadableSongRow } from "./UnreadableSongRow";
 
 const COVER_SIZE = 56;
-const MENU_CLEARANCE = 28;
+const MENU_CLEARANCE = 22;
 
 export const SongRow = memo(function SongRow({
   songId,
@@ -75,22 +75,20 @@ export const SongRow = memo(function SongRow({
               </Text>
             )}
           </View>
-          <View style={styles.details}>
+          <View style={styles.facts}>
             <SongFacts
               song={song}
               suffix={isLocked && song.lastPlayedAt ? lastPlayed : undefined}
               color={colors.textSecondary}
             />
-            {song.gridSummary && (
-              <PhraseStrip
-                phraseBeatCounts={song.gridSummary.phraseBeatCounts}
-                isMuted={isLocked}
-              />
-            )}
           </View>
+          <PhraseStrip
+            phraseBeatCounts={song.gridSummary?.phraseBeatCounts ?? []}
+            isMuted={isLocked}
+          />
         </View>
       </Touchable>
-      <SongMenuButton song={song} />
+      <SongMenuButton song={song} style={styles.menuButton} />
     </Card>
   );
 });
@@ -120,6 +118,7 @@ const useStyles = createThemedStyles(({ colors }) =>
       paddingRight: spacing.xxs,
     },
     title: { flex: 1 },
-    details: { gap: 7, paddingRight: MENU_CLEARANCE },
+    facts: { paddingRight: MENU_CLEARANCE, paddingBottom: 5 },
+    menuButton: { right: 0, bottom: 12 },
   }),
 );

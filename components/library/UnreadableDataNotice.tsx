@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Banner } from "@/components/ui/Banner";
+import { LimitedTextScale } from "@/components/ui/Text";
 import { acknowledgedUnreadableCountAtom } from "@/lib/library/unreadable-notice";
 import { countUnreadableRecords } from "@/lib/storage/records";
 import { icons } from "@/lib/theme/icons";
@@ -33,15 +34,17 @@ export function UnreadableDataNotice(): ReactNode {
   if (unreadableCount <= acknowledgedCount) return null;
   return (
     <View style={styles.container}>
-      <Banner
-        message={t("library.unreadableRecords")}
-        tint="warning"
-        action={{
-          label: t("common.close"),
-          icon: icons.close,
-          onPress: () => setAcknowledgedCount(unreadableCount),
-        }}
-      />
+      <LimitedTextScale>
+        <Banner
+          message={t("library.unreadableRecords")}
+          tint="warning"
+          action={{
+            label: t("common.close"),
+            icon: icons.close,
+            onPress: () => setAcknowledgedCount(unreadableCount),
+          }}
+        />
+      </LimitedTextScale>
     </View>
   );
 }

@@ -2,6 +2,9 @@ import { icons } from "@/lib/theme/icons";
 import type { Tutorial, TutorialStep } from "@/lib/tutorial/tutorial";
 
 export const ADD_BUTTON_TARGET = "library.add";
+export const SONG_TARGET = "library.song";
+export const FAILURE_ACTIONS_TARGET = "addSong.failureActions";
+export const PROGRESS_TARGET = "addSong.progress";
 export const STYLE_CONTROL_TARGET = "addSong.style";
 
 export const LIBRARY_TUTORIAL: Tutorial = {
@@ -15,6 +18,7 @@ export const LIBRARY_TUTORIAL: Tutorial = {
       bodyKey: "library.tutorial.addBody",
     },
     {
+      target: SONG_TARGET,
       icon: icons.palette,
       titleKey: "library.tutorial.songsTitle",
       bodyKey: "library.tutorial.songsBody",
@@ -32,7 +36,7 @@ export const ADD_SONG_TUTORIAL: Tutorial = {
   id: "addSong",
   nameKey: "library.add.title",
   steps: [
-    IMPORT_STEP,
+    { ...IMPORT_STEP, target: PROGRESS_TARGET },
     {
       target: STYLE_CONTROL_TARGET,
       icon: icons.music,
@@ -42,8 +46,7 @@ export const ADD_SONG_TUTORIAL: Tutorial = {
   ],
 };
 
-/** The failure view has no style control to point at. */
 export const IMPORT_FAILURE_TUTORIAL: Tutorial = {
   ...ADD_SONG_TUTORIAL,
-  steps: [IMPORT_STEP],
+  steps: [{ ...IMPORT_STEP, target: FAILURE_ACTIONS_TARGET }],
 };

@@ -1,8 +1,10 @@
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { QueryStateCard } from "@/components/crew/QueryStateCard";
+import { TutorialTarget } from "@/components/tutorial/TutorialTarget";
 import { Avatar } from "@/components/ui/Avatar";
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
@@ -19,6 +21,7 @@ import {
   type UserSummary,
 } from "@/lib/moderation/block-queries";
 import { icons } from "@/lib/theme/icons";
+import { spacing } from "@/lib/theme/tokens";
 import type { Tutorial } from "@/lib/tutorial/tutorial";
 
 const TUTORIAL: Tutorial = {
@@ -26,6 +29,7 @@ const TUTORIAL: Tutorial = {
   nameKey: "crew.blocked.title",
   steps: [
     {
+      target: "blockedUsers.list",
       icon: icons.shield,
       titleKey: "crew.tutorial.safetyTitle",
       bodyKey: "crew.tutorial.safetyBody",
@@ -39,6 +43,7 @@ function BlockedUserRow({ user }: { user: UserSummary }): ReactNode {
   return (
     <ListRow
       title={`@${user.handle}`}
+      isSingleLine
       leading={<Avatar handle={user.handle} />}
       trailing={
         <Button
@@ -90,16 +95,20 @@ export function BlockedUsersScreen(): ReactNode {
         <ScreenHeader title={t("crew.blocked.title")} tutorial={TUTORIAL} />
       }
     >
-      {isSignedIn ? (
-        <BlockedUserList />
-      ) : (
-        <StateCard title={t("crew.blocked.signedOut")} icon={icons.account}>
-          <Button
-            label={t("crew.start.signIn")}
-            onPress={() => requireAccount()}
-          />
-        </StateCard>
-      )}
+      <TutorialTarget name="blockedUsers.list" style={styles.content}>
+        {isSignedIn ? (
+          <BlockedUserList />
+        ) : (
+          <StateCard title={t("crew.blocked.signedOut")} icon={icons.account}>
+            <Button
+              label={t("crew.start.signIn")}
+              onPress={() => requireAccount()}
+            />
+          </StateCard>
+        )}
+      </TutorialTarget>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { gap: spacing.md } });

@@ -11,6 +11,7 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Banner } from "@/components/ui/Banner";
+import { Card } from "@/components/ui/Card";
 import { Rings } from "@/components/ui/Rings";
 import { useResumeRequest } from "@/lib/account/use-resume-request";
 import type { ProductId } from "@/lib/plan/entitlement";
@@ -27,6 +28,8 @@ import { PlanComparison } from "./PlanComparison";
 import { ProductOption } from "./ProductOption";
 
 const RINGS_CENTER_Y = 84;
+/** The height of two product options, which replace it. */
+const LOADING_CARD_HEIGHT = 144;
 
 export function PaywallScreen(): ReactNode {
   const { t } = useTranslation();
@@ -63,27 +66,31 @@ export function PaywallScreen(): ReactNode {
         <PaywallHero reason={request?.reason ?? "upgrade"} />
         <View style={styles.panel}>
           <PlanComparison />
-          <View
-            role="radiogroup"
-            aria-label={t("plan.name")}
-            style={styles.products}
-          >
-            {products.map((product) => (
-              <ProductOption
-                key={product.id}
-                product={product}
-                monthlyProduct={products.find(({ id }) => id === "monthly")}
-                isSelected={product === selectedProduct}
-                disabled={checkout.runningAction !== null}
-                onPress={() => setSelectedId(product.id)}
-              />
-            ))}
-          </View>
+          {selectedProduct && (
+            <View
+              role="radiogroup"
+              aria-label={t("plan.name")}
+              style={styles.products}
+            >
+              {products.map((product) => (
+                <ProductOption
+                  key={product.id}
+                  product={product}
+                  monthlyProduct={products.find(({ id }) => id === "monthly")}
+                  isSelected={product === selectedProduct}
+                  disabled={checkout.runningAction !== null}
+                  onPress={() => setSelectedId(product.id)}
+                />
+              ))}
+            </View>
+          )}
           {!selectedProduct && isFetching && (
-            <ActivityIndicator
-              aria-label={t("common.loading")}
-              style={styles.spinner}
-            />
+            <Card style={styles.loadingCard}>
+              <ActivityIndicator
+                aria-label={t("common.loading")}
+                color={colors.primary}
+              />
+            </Card>
           )}
           {!selectedProduct && !isFetching && (
             <Banner
@@ -117,6 +124,6 @@ const useStyles = createThemedStyles(({ colors }) =>
       backgroundColor: colors.background,
     },
     products: { gap: spacing.sm },
-    spinner: { padding: spacing.xl },
+    loadingCard: { height: LOADING_CARD_HEIGHT, justifyContent: "center" },
   }),
 );

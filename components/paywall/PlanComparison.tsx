@@ -10,6 +10,7 @@ import { FREE_ANALYSIS_LIMIT, FREE_SONG_LIMIT } from "@/lib/plan/plan-rules";
 import { icons } from "@/lib/theme/icons";
 import { useTheme } from "@/lib/theme/theme";
 import { spacing } from "@/lib/theme/tokens";
+import { useIsTextEnlarged } from "@/lib/ui/use-is-text-enlarged";
 
 const LIMITS = [
   { labelKey: "plan.songs", limit: FREE_SONG_LIMIT },
@@ -19,11 +20,12 @@ const LIMITS = [
 export function PlanComparison(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const labelStyle = useIsTextEnlarged() ? styles.fullWidthLabel : styles.label;
   return (
     <TutorialTarget name="paywall.comparison">
       <ListCard style={styles.card}>
         <View aria-hidden style={styles.row}>
-          <Text variant="overline" color="textSecondary" style={styles.label}>
+          <Text variant="overline" color="textSecondary" style={labelStyle}>
             {t("plan.comparison.title")}
           </Text>
           <Text
@@ -53,7 +55,7 @@ export function PlanComparison(): ReactNode {
             })}
             style={styles.row}
           >
-            <Text variant="bodyStrong" style={styles.label}>
+            <Text variant="bodyStrong" style={labelStyle}>
               {t(labelKey)}
             </Text>
             <Text color="textSecondary" isCentered style={styles.free}>
@@ -74,7 +76,7 @@ export function PlanComparison(): ReactNode {
           aria-label={t("plan.comparison.featuresLabel")}
           style={styles.row}
         >
-          <Text variant="bodyStrong" style={styles.label}>
+          <Text variant="bodyStrong" style={labelStyle}>
             {t("plan.comparison.features")}
           </Text>
           <View style={styles.free}>
@@ -93,11 +95,13 @@ const styles = StyleSheet.create({
   card: { paddingHorizontal: 14 },
   row: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
     gap: spacing.xs,
     paddingVertical: 9,
   },
-  label: { flex: 7 },
+  label: { flex: 8 },
+  fullWidthLabel: { width: "100%" },
   free: { flex: 4, alignItems: "center" },
-  pro: { flex: 5, alignItems: "center" },
+  pro: { flex: 6, alignItems: "center" },
 });

@@ -3,6 +3,7 @@ import { useAtomValue } from "jotai";
 import { useCallback, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { TutorialTarget } from "@/components/tutorial/TutorialTarget";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
@@ -12,6 +13,20 @@ import { FREE_SONG_LIMIT } from "@/lib/plan/plan-rules";
 import { getIsSongLockedAtom } from "@/lib/plan/plan-store";
 import { usePlanGate } from "@/lib/plan/use-plan-gate";
 import { icons } from "@/lib/theme/icons";
+import type { Tutorial } from "@/lib/tutorial/tutorial";
+
+const TUTORIAL: Tutorial = {
+  id: "lockedSong",
+  nameKey: "plan.name",
+  steps: [
+    {
+      target: "lockedSong.goPro",
+      icon: icons.pro,
+      titleKey: "plan.tutorial.title",
+      bodyKey: "plan.tutorial.body",
+    },
+  ],
+};
 
 type SongLockGuardProps = { songId: string; children: ReactNode };
 
@@ -39,17 +54,21 @@ function LockedSongScreen({ songId }: { songId: string }): ReactNode {
   );
 
   return (
-    <Screen header={<ScreenHeader title={song?.title ?? ""} />}>
+    <Screen
+      header={<ScreenHeader title={song?.title ?? ""} tutorial={TUTORIAL} />}
+    >
       <StateCard
         icon={icons.lock}
         tint="warning"
         title={t("plan.locked.title")}
         body={t("plan.locked.body", { limit: FREE_SONG_LIMIT })}
       >
-        <Button
-          label={t("plan.goPro")}
-          onPress={() => openPaywall("lockedSong")}
-        />
+        <TutorialTarget name="lockedSong.goPro">
+          <Button
+            label={t("plan.goPro")}
+            onPress={() => openPaywall("lockedSong")}
+          />
+        </TutorialTarget>
       </StateCard>
     </Screen>
   );

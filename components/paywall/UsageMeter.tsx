@@ -11,6 +11,7 @@ import { planUsageAtom } from "@/lib/plan/plan-store";
 import { usePlanGate } from "@/lib/plan/use-plan-gate";
 import { createThemedStyles } from "@/lib/theme/theme";
 import { fonts, radius, spacing } from "@/lib/theme/tokens";
+import { useIsTextEnlarged } from "@/lib/ui/use-is-text-enlarged";
 
 type UsageMeterProps = {
   /** "summary" is a single line of text. */
@@ -45,18 +46,22 @@ export function UsageRow(): ReactNode {
   const { t } = useTranslation();
   const { songCount, analysesUsed } = useAtomValue(planUsageAtom);
   const { openPaywall } = usePlanGate();
+  const isTextEnlarged = useIsTextEnlarged();
+  const styles = useStyles();
   return (
-    <View style={useStyles().row}>
-      <UsageBar
-        label={t("plan.songs")}
-        used={songCount}
-        limit={FREE_SONG_LIMIT}
-      />
-      <UsageBar
-        label={t("plan.analyses")}
-        used={analysesUsed}
-        limit={FREE_ANALYSIS_LIMIT}
-      />
+    <View style={isTextEnlarged ? styles.column : styles.row}>
+      <View style={[styles.bars, !isTextEnlarged && styles.barsBesideButton]}>
+        <UsageBar
+          label={t("plan.songs")}
+          used={songCount}
+          limit={FREE_SONG_LIMIT}
+        />
+        <UsageBar
+          label={t("plan.analyses")}
+          used={analysesUsed}
+          limit={FREE_ANALYSIS_LIMIT}
+        />
+      </View>{" "}
       <Button
         label={t("plan.goPro")}
         variant="accent"
@@ -72,7 +77,11 @@ type UsageBarProps = { label: string; used: number; limit: number };
 function UsageBar({ label, used, limit }: UsageBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const valueText = t("plan.meter.used", { used, limit });
+  // After Pro ends, `used` includes the locked songs.
+  const valueText = t("plan.meter.used", {
+    used: Math.min(used, limit),
+    limit,
+  });
   return (
     <View
       accessible
@@ -105,13 +114,20 @@ const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
     row: {
       flexDirection: "row",
-      flexWrap: "wrap",
       alignItems: "center",
-      columnGap: 14,
-      rowGap: spacing.sm,
+      gap: spacing.md,
       padding: spacing.sm,
       paddingLeft: 14,
     },
+    column: { gap: spacing.md, padding: 14 },
+    bars: {
+      flexDirection: "row",
+      flexWrap: "wrap",
+      columnGap: spacing.md,
+      rowGap: spacing.sm,
+      paddingVertical: spacing.xs,
+    },
+    barsBesideButton: { flex: 1 },
     bar: { flexGrow: 1, gap: 6 },
     labels: {
       flexDirection: "row",

@@ -4,6 +4,7 @@ import { ListCard } from "@/components/ui/Card";
 import { ListRow, type ListRowProps } from "@/components/ui/ListRow";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
+import { useIsTextEnlarged } from "@/lib/ui/use-is-text-enlarged";
 
 type Choice<Value> = { value: Value; label: string; preview?: ReactNode };
 
@@ -27,12 +28,13 @@ export function ChoiceRow<Value>({
 }: ChoiceRowProps<Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const selected = choices.find((choice) => choice.value === value);
+  const preview = useIsTextEnlarged() ? undefined : selected?.preview;
   return (
     <>
       <ListRow
         {...row}
-        value={selected?.preview ? undefined : (valueLabel ?? selected?.label)}
-        trailing={selected?.preview}
+        value={preview ? undefined : (valueLabel ?? selected?.label)}
+        trailing={preview}
         hasChevron
         onPress={() => setIsOpen(true)}
       />

@@ -2,6 +2,7 @@ import { useSetAtom } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { TutorialTarget } from "@/components/tutorial/TutorialTarget";
 import { ListCard } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { icons } from "@/lib/theme/icons";
@@ -37,14 +38,15 @@ export function HelpSettings(): ReactNode {
         onPress={resetTutorials}
       />
       {PAGES.map(({ page, icon, tint }) => (
-        <ListRow
-          key={page}
-          title={t(`settings.${page}`)}
-          icon={icon}
-          tint={tint}
-          trailingIcon={icons.external}
-          onPress={() => openSitePage(page)}
-        />
+        <TutorialTarget key={page} name={`settings.${page}`}>
+          <ListRow
+            title={t(`settings.${page}`)}
+            icon={icon}
+            tint={tint}
+            trailingIcon={icons.external}
+            onPress={() => openSitePage(page)}
+          />
+        </TutorialTarget>
       ))}
     </ListCard>
   );

@@ -27,6 +27,7 @@ const TUTORIAL: Tutorial = {
       bodyKey: "settings.tutorial.countingBody",
     },
     {
+      target: "settings.guide",
       icon: icons.guide,
       titleKey: "settings.tutorial.helpTitle",
       bodyKey: "settings.tutorial.helpBody",

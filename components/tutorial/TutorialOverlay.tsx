@@ -166,8 +166,10 @@ export function TutorialOverlay({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) =>
-  StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, isDark }) => {
+  // The dark `surface` is too close to the scrim.
+  const backgroundColor = isDark ? colors.inverseSurface : colors.surface;
+  return StyleSheet.create({
     overlay: { ...StyleSheet.absoluteFill, pointerEvents: "box-none" },
     card: {
       position: "absolute",
@@ -176,7 +178,7 @@ const useStyles = createThemedStyles(({ colors }) =>
       gap: spacing.md,
       padding: spacing.lg,
       borderRadius: radius.cardLarge,
-      backgroundColor: colors.surface,
+      backgroundColor,
       boxShadow: shadows.popover,
     },
     denseCard: { gap: spacing.xs, paddingVertical: spacing.md },
@@ -188,7 +190,7 @@ const useStyles = createThemedStyles(({ colors }) =>
       width: 20,
       height: 8,
       borderRadius: radius.full,
-      backgroundColor: colors.border,
+      backgroundColor: isDark ? colors.borderStrong : colors.border,
     },
     reachedDot: { backgroundColor: colors.primary },
     skipButton: { flexShrink: 1 },
@@ -199,8 +201,8 @@ const useStyles = createThemedStyles(({ colors }) =>
       height: ARROW_SIZE,
       margin: -ARROW_SIZE / 2,
       borderRadius: 3,
-      backgroundColor: colors.surface,
+      backgroundColor,
       transform: [{ rotate: "45deg" }],
     },
-  }),
-);
+  });
+});

@@ -7,6 +7,6 @@ import { useTutorialTarget } from "@/lib/tutorial/targets";
 export function TutorialTarget({
   name,
   ...props
-}: ViewProps & { name: string }): ReactNode {
+}: ViewProps & { name: string | undefined }): ReactNode {
   return <View ref={useTutorialTarget(name)} collapsable={false} {...props} />;
 }

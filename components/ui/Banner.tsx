@@ -11,6 +11,9 @@ import { Text } from "./Text";
 import { getTintColors } from "./tint";
 import { Touchable } from "./Touchable";
 
+/** An action whose label would leave less than this wraps to its own line. */
+const MIN_CONTENT_WIDTH = 190;
+
 const DEFAULT_ICONS = {
   primary: icons.info,
   success: icons.checkCircle,
@@ -40,10 +43,12 @@ export function Banner({
       aria-live="polite"
       style={[styles.banner, { backgroundColor }]}
     >
-      <Icon symbol={icon} size={20} color={color} />
-      <Text variant="bodySmallStrong" style={[styles.message, { color }]}>
-        {message}
-      </Text>
+      <View style={styles.content}>
+        <Icon symbol={icon} size={20} color={color} />
+        <Text variant="bodySmallStrong" style={[styles.message, { color }]}>
+          {message}
+        </Text>
+      </View>
       {action && (
         <Touchable
           label={action.label}
@@ -68,17 +73,23 @@ export function Banner({
 
 const styles = StyleSheet.create({
   banner: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.input,
+  },
+  content: {
+    flexGrow: 1,
+    flexBasis: MIN_CONTENT_WIDTH,
     minHeight: sizes.touchTarget,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    borderRadius: radius.input,
   },
   message: { flex: 1, paddingVertical: spacing.sm },
   action: {
     minWidth: sizes.touchTarget,
-    maxWidth: "40%",
     minHeight: sizes.touchTarget,
     alignItems: "center",
     justifyContent: "center",

@@ -4,17 +4,20 @@ import { StyleSheet, View } from "react-native";
 import { icons, type IconSymbol } from "@/lib/theme/icons";
 import { createThemedStyles, useTheme } from "@/lib/theme/theme";
 import { sizes, spacing } from "@/lib/theme/tokens";
+import { useIsTextEnlarged } from "@/lib/ui/use-is-text-enlarged";
 
 import { Icon } from "./Icon";
 import { IconTile } from "./IconTile";
 import { RadioMark } from "./RadioMark";
-import { Text } from "./Text";
+import { LimitedTextScale, Text } from "./Text";
 import type { Tint } from "./tint";
 import { Touchable } from "./Touchable";
 
 export type ListRowProps = {
   title: string;
   subtitle?: string;
+  /** Truncates the title and the subtitle, for handles and addresses, which cannot wrap. */
+  isSingleLine?: boolean;
   icon?: IconSymbol;
   /** "danger" colours the title too. */
   tint?: Tint;
@@ -33,6 +36,7 @@ export type ListRowProps = {
 export function ListRow({
   title,
   subtitle,
+  isSingleLine,
   icon,
   tint,
   leading,
@@ -46,35 +50,46 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
+  const isTextEnlarged = useIsTextEnlarged();
+  const numberOfLines = isSingleLine ? 1 : undefined;
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tint={tint} />)}
-      <View style={styles.texts}>
+      <View style={isTextEnlarged ? styles.enlargedTexts : styles.texts}>
         <Text
           variant="bodyStrong"
           color={onPress && tint === "danger" ? "danger" : "textPrimary"}
+          numberOfLines={numberOfLines}
         >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="bodySmall" color="textSecondary">
+          <Text
+            variant="bodySmall"
+            color="textSecondary"
+            numberOfLines={numberOfLines}
+          >
             {subtitle}
           </Text>
         ) : null}
+        {value && isTextEnlarged ? (
+          <Text color="textSecondary">{value}</Text>
+        ) : null}
       </View>
-      {value ? (
+      {value && !isTextEnlarged ? (
         <Text color="textSecondary" numberOfLines={1} style={styles.value}>
           {value}
         </Text>
       ) : null}
-      {trailing}
+      <LimitedTextScale>{trailing}</LimitedTextScale>
       {trailingIcon && (
         <Icon symbol={trailingIcon} size={20} color={colors.textSecondary} />
       )}
       {isSelected !== undefined && <RadioMark isSelected={isSelected} />}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  const rowStyle = [styles.row, isTextEnlarged && styles.wrappingRow];
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
     <Touchable
       label={[title, subtitle, value].filter(Boolean).join(", ")}
@@ -83,7 +98,7 @@ export function ListRow({
       feedback="dim"
       disabled={disabled}
       onPress={onPress}
-      style={[styles.row, isSelected && styles.selected]}
+      style={[rowStyle, isSelected && styles.selected]}
     >
       {content}
     </Touchable>
@@ -100,6 +115,9 @@ const useStyles = createThemedStyles(({ colors }) =>
       paddingHorizontal: 14,
       paddingVertical: spacing.xs,
     },
+    // A wide `trailing` control wraps, so that enlarged words keep their `flexBasis`.
+    wrappingRow: { flexWrap: "wrap", justifyContent: "flex-end", rowGap: 0 },
+    enlargedTexts: { flexGrow: 1, flexBasis: 150, paddingVertical: 7 },
     selected: { backgroundColor: colors.primaryContainer },
     texts: { flex: 1, paddingVertical: 7 },
     value: { maxWidth: "42%", marginRight: -spacing.xs },

@@ -37,6 +37,6 @@ export const PhraseStrip = memo(function PhraseStrip({
 });
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: "row", gap: 2 },
-  segment: { height: 6, minWidth: 3, borderRadius: radius.full },
+  strip: { height: 6, flexDirection: "row", gap: 2 },
+  segment: { minWidth: 3, borderRadius: radius.full },
 });

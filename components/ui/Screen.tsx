@@ -1,11 +1,13 @@
-import { useState, type ReactNode } from "react";
+import { useRef, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { TutorialScrollContent } from "@/components/tutorial/TutorialScrollContent";
 import { createThemedStyles } from "@/lib/theme/theme";
 import { spacing } from "@/lib/theme/tokens";
 
@@ -30,6 +32,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const styles = useStyles();
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const bottomInset = isTab ? 0 : insets.bottom;
   return (
     <View
@@ -44,9 +47,12 @@ export function Screen({
           bottomOffset={footerHeight + FIELD_ERROR_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           style={styles.body}
-          contentContainerStyle={styles.content}
+          contentContainerStyle={styles.contentContainer}
+          ref={scrollRef}
         >
-          {children}
+          <TutorialScrollContent scrollRef={scrollRef} style={styles.content}>
+            {children}
+          </TutorialScrollContent>
         </KeyboardAwareScrollView>
       ) : (
         <View style={styles.body}>{children}</View>
@@ -74,6 +80,7 @@ const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.background },
     body: { flex: 1 },
+    contentContainer: { flexGrow: 1 },
     content: {
       flexGrow: 1,
       gap: 10,

@@ -93,7 +93,6 @@ const useStyles = createThemedStyles(({ colors, isDark }) =>
       flex: 1,
       alignItems: "center",
       justifyContent: "center",
-      paddingHorizontal: spacing.xs,
       borderRadius: radius.cell,
       borderWidth: 1,
       borderColor: "transparent",

@@ -48,10 +48,12 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const { colors } = useTheme();
+  // At twice its size, one long word of a display heading is wider than a phone.
+  const isScaleLimited = isCompact || variant === "display";
   return (
     <NativeText
       maxFontSizeMultiplier={
-        isCompact ? COMPACT_MAX_FONT_SCALE : use(MaxFontScaleContext)
+        isScaleLimited ? COMPACT_MAX_FONT_SCALE : use(MaxFontScaleContext)
       }
       numberOfLines={isCompact ? 1 : undefined}
       style={[

@@ -72,6 +72,7 @@ export function TextField({
       <View
         style={[
           styles.box,
+          Boolean(trailing) && styles.boxWithTrailing,
           isFocused && styles.focused,
           Boolean(errorText) && styles.invalid,
         ]}
@@ -141,13 +142,13 @@ const useStyles = createThemedStyles(({ colors }) =>
       flexDirection: "row",
       alignItems: "center",
       gap: 10,
-      paddingLeft: 14,
-      paddingRight: spacing.xs,
+      paddingHorizontal: 14,
       borderRadius: radius.input,
       borderWidth: 1,
       borderColor: colors.borderStrong,
       backgroundColor: colors.surface,
     },
+    boxWithTrailing: { paddingRight: spacing.xs },
     focused: {
       borderColor: colors.primary,
       boxShadow: `inset 0 0 0 1px ${colors.primary}`,

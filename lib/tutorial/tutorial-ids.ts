@@ -19,6 +19,7 @@ export const TUTORIAL_IDS = [
   "join",
   "blockedUsers",
   "paywall",
+  "lockedSong",
   "settings",
   "account",
 ] as const;
