@@ -19,6 +19,7 @@ import {
   fakeSubscriptionAtom,
   isFakeStoreAvailableAtom,
   isFakeStoreOpenAtom,
+  isFakeStoreSlowAtom,
   setFakeSubscriptionState,
 } from "./fakeBilling";
 
@@ -55,6 +56,7 @@ export function FakeStoreControl(): ReactNode {
 function FakeStorePanel({ onClose }: { onClose: () => void }): ReactNode {
   const [outcome, setOutcome] = useAtom(fakeOutcomeAtom);
   const [isAvailable, setIsAvailable] = useAtom(isFakeStoreAvailableAtom);
+  const [isSlow, setIsSlow] = useAtom(isFakeStoreSlowAtom);
   const subscription = useAtomValue(fakeSubscriptionAtom);
   return (
     <View style={styles.scrim}>
@@ -82,6 +84,10 @@ function FakeStorePanel({ onClose }: { onClose: () => void }): ReactNode {
             isOn={isAvailable}
             onChange={setIsAvailable}
           />
+        </View>
+        <View style={styles.row}>
+          <Text variant="bodyStrong">Slow prices</Text>
+          <Toggle label="Slow prices" isOn={isSlow} onChange={setIsSlow} />
         </View>
         <Button label="Done" onPress={onClose} />
       </Card>

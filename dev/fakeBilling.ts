@@ -17,6 +17,7 @@ const PRODUCTS: Product[] = [
 ];
 const PERIOD_DAYS: Record<ProductId, number> = { monthly: 30, annual: 365 };
 const GRACE_DAYS = 16;
+const SLOW_RESPONSE_DELAY_MS = 30_000;
 
 const subscriptionSchema = z.object({
   purchaseId: z.string(),
@@ -38,6 +39,11 @@ export const isFakeStoreAvailableAtom = createRecordAtom(
   "fake-store-available",
   z.boolean(),
   true,
+);
+export const isFakeStoreSlowAtom = createRecordAtom(
+  "fake-store-slow",
+  z.boolean(),
+  false,
 );
 export const isFakeStoreOpenAtom = atom(false);
 
@@ -84,6 +90,11 @@ function assertStoreAvailable(): void {
 export const fakeBilling: Billing = {
   async getProducts() {
     assertStoreAvailable();
+    if (store.get(isFakeStoreSlowAtom)) {
+      await new Promise((resolve) =>
+        setTimeout(resolve, SLOW_RESPONSE_DELAY_MS),
+      );
+    }
     return PRODUCTS;
   },
 

@@ -8,7 +8,7 @@ import {
 import { addVirtualAuthenticator } from "../support/passkeys";
 import { getButton } from "../support/player";
 import { test } from "../support/test";
-import { captureScreen } from "./capture";
+import { captureScreen, captureTutorial } from "./capture";
 
 test.describe("first launch", () => {
   test.use({ records: { "is-onboarded": false } });
@@ -18,6 +18,7 @@ test.describe("first launch", () => {
     await page.goto("/");
     await getButton(page, "Skip for now").waitFor();
     await captureScreen(page, "account-welcome");
+    await captureTutorial(page, "account-welcome");
     await requestCode(page, email);
     const code = await readMailedCode(email);
     const codeField = page.getByRole("textbox", { name: "6-digit code" });
@@ -34,6 +35,7 @@ test("sign-in while offline", async ({ page, context }) => {
   await page.goto("/sign-in");
   await page.getByRole("textbox", { name: "E-mail" }).fill("lucia@example.com");
   await captureScreen(page, "account-sign-in");
+  await captureTutorial(page, "account-sign-in");
   await context.setOffline(true);
   await getButton(page, "Send me a code").click();
   await getButton(page, "Try again").waitFor();
@@ -51,6 +53,7 @@ test("account", async ({ page }) => {
   await getButton(page, "Add a passkey").click();
   await getButton(page, /^Remove passkey/).waitFor();
   await captureScreen(page, "account-profile");
+  await captureTutorial(page, "account-profile");
   await getButton(page, /^Handle/).click();
   await captureScreen(page, "account-edit-handle");
 });

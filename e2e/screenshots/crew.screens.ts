@@ -15,7 +15,7 @@ import { addSampleSongs } from "../support/library";
 import { closeSheet, getRow } from "../support/notes";
 import { getButton } from "../support/player";
 import { expect, test } from "../support/test";
-import { captureScreen } from "./capture";
+import { captureScreen, captureTutorial } from "./capture";
 
 /** Members of the development server's demo crew, which these tests do not change. */
 const DEMO_OWNER = { email: "marisol@example.com", handle: "marisol" };
@@ -24,17 +24,6 @@ const DEMO_MEMBER = { email: "lucia@example.com", handle: "lucia" };
 async function captureSheet(page, name) {
   await captureScreen(page, name);
   await closeSheet(page.getByRole("dialog"));
-}
-
-async function captureTutorial(page, name) {
-  await getButton(page, "Show tutorial").click();
-  await captureScreen(page, name);
-  await getButton(page, "Next").click();
-  await captureScreen(page, `${name}-2`);
-  await page
-    .getByRole("button", { name: /^(Skip|Got it)$/ })
-    .first()
-    .click();
 }
 
 function openFirstPostMenu(page) {
@@ -48,13 +37,14 @@ test("crew signed out", async ({ page }) => {
   await page.goto("/crew");
   await getButton(page, "Sign in").waitFor();
   await captureScreen(page, "crew-signed-out");
-  await captureTutorial(page, "crew-start-tutorial");
   await page.goto("/join/SABRDANZ");
   await getButton(page, "Join the crew").waitFor();
   await captureScreen(page, "crew-link");
+  await captureTutorial(page, "crew-link");
   await page.goto("/join/SABR");
   await getButton(page, "Go to Crew").waitFor();
   await captureScreen(page, "crew-link-invalid");
+  await captureTutorial(page, "crew-link-invalid");
 });
 
 test("crew from the start", async ({ page }) => {
@@ -62,6 +52,7 @@ test("crew from the start", async ({ page }) => {
   await page.goto("/crew");
   await getButton(page, "Create a crew").waitFor();
   await captureScreen(page, "crew-none");
+  await captureTutorial(page, "crew-none");
   await getButton(page, "Create a crew").click();
   await page
     .getByRole("textbox", { name: "Crew name" })
@@ -90,7 +81,7 @@ test("crew as its owner", async ({ page }) => {
   await openSection(page, "Crew");
   await page.getByRole("article").first().waitFor();
   await captureScreen(page, "crew-board");
-  await captureTutorial(page, "crew-tutorial");
+  await captureTutorial(page, "crew-board");
   await getButton(page, "Invite dancers").click();
   await captureSheet(page, "crew-invite");
   await openCrewSwitcher(page);
@@ -116,7 +107,7 @@ test("crew as its owner", async ({ page }) => {
   await captureScreen(page, "crew-new-thread");
   await getRow(page.getByRole("dialog"), "Luna de Papel").click();
   await captureScreen(page, "crew-thread");
-  await captureTutorial(page, "crew-thread-tutorial");
+  await captureTutorial(page, "crew-thread");
 });
 
 test("crew moderation and offline", async ({ page }) => {
@@ -153,4 +144,8 @@ test("blocked users and long text", async ({ page }) => {
   await page.goto("/blocked-users");
   await page.getByRole("button", { name: /^Unblock/ }).waitFor();
   await captureScreen(page, "crew-blocked-users");
+  await captureTutorial(page, "crew-blocked-users");
+  await getButton(page, /^Unblock/).click();
+  await page.getByRole("heading", { name: "Nobody is blocked" }).waitFor();
+  await captureScreen(page, "crew-blocked-users-empty");
 });

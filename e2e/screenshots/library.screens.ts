@@ -10,12 +10,13 @@ import {
 import { getButton, jumpToBar, waitForMedia } from "../support/player";
 import { createSongRecords } from "../support/song-records";
 import { seedRecords, test } from "../support/test";
-import { captureScreen } from "./capture";
+import { captureScreen, captureTutorial } from "./capture";
 
 test("empty library", async ({ page }) => {
   await page.goto("/");
   await page.getByRole("heading", { name: "Add your first song" }).waitFor();
   await captureScreen(page, "library-empty");
+  await captureTutorial(page, "library-empty");
   await openAddSheet(page);
   await captureScreen(page, "library-add");
 });
@@ -30,8 +31,13 @@ test("filled library", async ({ page }) => {
   await getButton(page, "Back").click();
   await page.getByRole("button", { name: "Keep practising" }).waitFor();
   await captureScreen(page, "library-filled");
+  await captureTutorial(page, "library-filled");
   await openSongMenu(page, "Dímelo Bajito");
   await captureScreen(page, "library-menu");
+  await getButton(page, "Rename").click();
+  await captureScreen(page, "library-rename");
+  await getButton(page, "Close").click();
+  await openSongMenu(page, "Dímelo Bajito");
   await page.getByRole("button", { name: "Delete" }).click();
   await captureScreen(page, "library-delete");
 });
@@ -79,4 +85,5 @@ test("unreadable file", async ({ page }) => {
     .getByRole("heading", { name: "Couldn't read this file" })
     .waitFor();
   await captureScreen(page, "library-unreadable");
+  await captureTutorial(page, "library-unreadable");
 });

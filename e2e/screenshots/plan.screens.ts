@@ -13,7 +13,7 @@ import {
 } from "../support/plan";
 import { getButton } from "../support/player";
 import { seedRecords, test } from "../support/test";
-import { captureScreen } from "./capture";
+import { captureScreen, captureTutorial } from "./capture";
 
 const TITLES = [
   "Dímelo Bajito",
@@ -23,11 +23,11 @@ const TITLES = [
 ];
 
 /** The fake store's button is no part of the product. */
-async function capturePaywall(page, name) {
+async function capturePaywall(page, name, capture = captureScreen) {
   const style = await page.addStyleTag({
     content: '[aria-label="Test store"] { display: none }',
   });
-  await captureScreen(page, name);
+  await capture(page, name);
   await style.evaluate((element) => element.remove());
 }
 
@@ -38,9 +38,17 @@ test("paywall", async ({ page }) => {
   await getButton(page, /^Pick a file, /).click();
   await getBuyButton(page).waitFor();
   await capturePaywall(page, "plan-paywall");
+  await capturePaywall(page, "plan-paywall", captureTutorial);
   await setStoreOption(page, "Test store", "Pending");
   await getBuyButton(page).click();
   await capturePaywall(page, "plan-paywall-pending");
+});
+
+test("paywall with a slow store", async ({ page }) => {
+  await seedRecords(page, { "fake-store-slow": true });
+  await page.goto("/paywall");
+  await page.getByRole("progressbar").waitFor();
+  await capturePaywall(page, "plan-paywall-loading");
 });
 
 test("locked song with no store", async ({ page }) => {
@@ -53,6 +61,7 @@ test("locked song with no store", async ({ page }) => {
   await capturePaywall(page, "plan-paywall-unavailable");
   await getButton(page, "Close").click();
   await captureScreen(page, "plan-locked-song");
+  await captureTutorial(page, "plan-locked-song");
 });
 
 test("plan in Settings", async ({ page }) => {

@@ -1,5 +1,5 @@
 import { test } from "../support/test";
-import { captureScreen } from "./capture";
+import { captureScreen, captureTutorial } from "./capture";
 
 test("settings", async ({ page }) => {
   await page.goto("/settings");
@@ -7,16 +7,15 @@ test("settings", async ({ page }) => {
     .getByRole("button", { name: "Show tutorial", exact: true })
     .waitFor();
   await captureScreen(page, "settings");
-  await page
-    .getByRole("button", { name: "Show tutorial", exact: true })
-    .click();
-  await captureScreen(page, "settings-tutorial");
-  await page.getByRole("button", { name: "Skip" }).click();
+  await captureTutorial(page, "settings");
   await page.getByRole("button", { name: "Count colours" }).click();
   await captureScreen(page, "settings-colours");
   await page.getByRole("button", { name: "Close" }).click();
   await page.getByRole("button", { name: "Language" }).click();
   await captureScreen(page, "settings-language");
+  await page.getByRole("button", { name: "Close" }).click();
+  await page.getByText(/^Conteo \d/).scrollIntoViewIfNeeded();
+  await captureScreen(page, "settings-end");
 });
 
 test("unknown link", async ({ page }) => {
@@ -25,4 +24,16 @@ test("unknown link", async ({ page }) => {
     .getByRole("heading", { name: "This link leads nowhere" })
     .waitFor();
   await captureScreen(page, "not-found");
+});
+
+test("crash", async ({ page }) => {
+  // The Paywall formats a price while it renders.
+  await page.addInitScript(() => {
+    Intl.NumberFormat = function throwError() {
+      throw new RangeError("Incorrect locale information provided");
+    };
+  });
+  await page.goto("/paywall");
+  await page.getByText("Incorrect locale information provided").waitFor();
+  await captureScreen(page, "crash");
 });

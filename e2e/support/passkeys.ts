@@ -1,6 +1,8 @@
+import { getDevToolsSession } from "./devtools-session";
+
 /** Gives the page a built-in authenticator that approves every prompt. */
 export async function addVirtualAuthenticator(page) {
-  const session = await page.context().newCDPSession(page);
+  const session = await getDevToolsSession(page);
   await session.send("WebAuthn.enable");
   await session.send("WebAuthn.addVirtualAuthenticator", {
     options: {

@@ -2,6 +2,7 @@ import { test as base, expect } from "@playwright/test";
 
 import { TUTORIAL_IDS } from "@/lib/tutorial/tutorial-ids";
 
+import { getDevToolsSession } from "./devtools-session";
 import { API_URL } from "./urls";
 import { mockVideoSite } from "./video-site";
 
@@ -56,7 +57,7 @@ export const test = base.extend({
   page: async ({ page }, provide, { project }) => {
     const insets = project.metadata.safeAreaInsets;
     if (insets) {
-      const session = await page.context().newCDPSession(page);
+      const session = await getDevToolsSession(page);
       await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
     }
     await provide(page);
