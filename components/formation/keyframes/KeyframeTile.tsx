@@ -74,6 +74,7 @@ export const KeyframeTile = memo(function KeyframeTile({
         variant="label"
         color={isSelected ? "primary" : "textSecondary"}
         isCompact
+        ellipsizeMode="head"
       >
         {beatName.beat === 1 ? barText : `${barText} · ${beatName.beat}`}
       </Text>

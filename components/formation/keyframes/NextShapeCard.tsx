@@ -19,6 +19,8 @@ import { ShapeThumbnail } from "../ShapeThumbnail";
 import { getFloorColor } from "../stage/StageFrame";
 
 const THUMBNAIL_HEIGHT = 44;
+/** A longer heading is set smaller, to fit beside the thumbnail. */
+const MAX_LARGE_HEADING_LENGTH = 13;
 
 type NextShapeCardProps = { formation: Formation; height: number };
 
@@ -53,6 +55,9 @@ function NextShapeDetails({
   };
   const isTextEnlarged = useIsTextEnlarged();
   const next = findNextShape(formation, state.beatIndex, loop);
+  const heading = t(`formation.playback.${next ? "nextShape" : "holdShape"}`);
+  const isHeadingSmall =
+    isTextEnlarged || heading.length > MAX_LARGE_HEADING_LENGTH;
   return (
     <View style={styles.row}>
       <View style={styles.texts}>
@@ -60,11 +65,11 @@ function NextShapeDetails({
           {title} · {shortOverline}
         </Text>
         <Text
-          variant={isTextEnlarged ? "bodyStrong" : "title"}
+          variant={isHeadingSmall ? "bodyStrong" : "title"}
           isCompact
           style={textStyle}
         >
-          {t(`formation.playback.${next ? "nextShape" : "holdShape"}`)}
+          {heading}
         </Text>
         {next && (
           <Text variant="bodyStrong" isCompact style={textStyle}>

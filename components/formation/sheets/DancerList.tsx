@@ -52,6 +52,7 @@ export function DancerList({ dancers, onPress }: DancerListProps): ReactNode {
             <DancerBadge dancer={dancer} diameter={34} />
             {hasNames && (
               <Text
+                variant="bodySmall"
                 color="textSecondary"
                 isCompact
                 ellipsizeMode="middle"
@@ -93,7 +94,7 @@ const useStyles = createThemedStyles(({ colors }) =>
       borderWidth: 1,
       borderColor: colors.border,
     },
-    namedItem: { gap: spacing.sm, paddingHorizontal: spacing.sm },
+    namedItem: { gap: 6, paddingHorizontal: spacing.sm },
     selected: { borderWidth: 2, borderColor: colors.primary },
     name: { flex: 1 },
   }),
