@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
+import { spacing } from "@/lib/theme/tokens";
 import { useOpenSitePage } from "@/lib/ui/use-open-site-page";
 
 const PAGES = ["terms", "privacy"] as const;
@@ -22,6 +23,7 @@ export function LegalLinks({ children }: { children?: ReactNode }): ReactNode {
           variant="text"
           isSmall
           onPress={() => openSitePage(page)}
+          style={styles.link}
         />
       ))}
     </View>
@@ -30,4 +32,5 @@ export function LegalLinks({ children }: { children?: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
+  link: { paddingHorizontal: spacing.sm },
 });

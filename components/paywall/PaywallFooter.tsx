@@ -65,6 +65,7 @@ export function PaywallFooter({
             isLoading={isRestoring}
             disabled={isPurchasing}
             onPress={() => requireAccount(() => start("restore"))}
+            style={styles.restoreButton}
           />
         </LegalLinks>
       </View>
@@ -74,6 +75,7 @@ export function PaywallFooter({
 
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
+    restoreButton: { paddingHorizontal: spacing.sm },
     footer: {
       gap: spacing.sm,
       paddingTop: spacing.sm,

@@ -39,16 +39,15 @@ const COVERS = [
   { name: "sunset", size: 86, translateX: 0, top: 0, rotate: "0deg" },
 ] as const;
 
-/** On a shorter screen the covers would push the prices out of view. */
-const MIN_WINDOW_HEIGHT_FOR_COVERS = 760;
+/** On a shorter screen the covers and a large title would push the prices out of view. */
+const MIN_TALL_SCREEN_HEIGHT = 760;
 
 export function PaywallHero({ reason }: { reason: PaywallReason }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const isFocused = useIsFocused();
-  const hasCovers =
-    useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_COVERS;
+  const isTallScreen = useWindowDimensions().height >= MIN_TALL_SCREEN_HEIGHT;
   const limit = reason === "analyses" ? FREE_ANALYSIS_LIMIT : FREE_SONG_LIMIT;
   return (
     <View style={styles.hero}>
@@ -66,7 +65,7 @@ export function PaywallHero({ reason }: { reason: PaywallReason }): ReactNode {
           overlayColor={colors.white}
         />
       </View>
-      {hasCovers && (
+      {isTallScreen && (
         <View aria-hidden style={styles.covers}>
           {COVERS.map(({ name, size, translateX, top, rotate }) => (
             <View
@@ -85,7 +84,12 @@ export function PaywallHero({ reason }: { reason: PaywallReason }): ReactNode {
         <Text variant="overline" isCentered style={styles.overline}>
           {t("plan.name")}
         </Text>
-        <Text role="heading" variant="display" color="white" isCentered>
+        <Text
+          role="heading"
+          variant={isTallScreen ? "display" : "title"}
+          color="white"
+          isCentered
+        >
           {t("plan.paywall.title")}
         </Text>
         <Text color="white" isCentered>
