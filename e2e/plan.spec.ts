@@ -118,6 +118,7 @@ test("acceptance 7: after a lapse the 3 most recently played songs stay open", a
     await expect(getSongButton(page, title)).toContainText("Locked");
   }
   await expect(getLockedSongs(page)).toHaveCount(3);
+  await expectUsage(page, "Songs", "3 of 3");
   await expect.poll(() => readEntitlementState(user)).toBe("expired");
   await openSong(page, "Seis");
   await expect(page.getByTestId("count-card")).toBeVisible();
