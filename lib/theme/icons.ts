@@ -6,7 +6,6 @@ export type IconSymbol = { ios: SFSymbol; android: AndroidSymbol };
 export const icons = {
   account: { ios: "person.crop.circle.fill", android: "account_circle" },
   add: { ios: "plus", android: "add" },
-  addEvent: { ios: "calendar.badge.plus", android: "calendar_add_on" },
   addFile: { ios: "plus.rectangle.on.rectangle", android: "library_add" },
   appearance: { ios: "moon.fill", android: "dark_mode" },
   attach: { ios: "paperclip", android: "attach_file" },
@@ -47,9 +46,7 @@ export const icons = {
   flag: { ios: "flag.fill", android: "flag" },
   grid: { ios: "square.grid.3x3.fill", android: "grid_view" },
   guide: { ios: "book.fill", android: "menu_book" },
-  haptics: { ios: "iphone.radiowaves.left.and.right", android: "vibration" },
   headphones: { ios: "headphones", android: "headphones" },
-  help: { ios: "questionmark", android: "question_mark" },
   helpCircle: { ios: "questionmark.circle.fill", android: "help" },
   hold: { ios: "pause.circle", android: "pause_circle" },
   info: { ios: "info.circle.fill", android: "info" },
@@ -79,7 +76,6 @@ export const icons = {
   openFile: { ios: "folder", android: "folder_open" },
   palette: { ios: "paintpalette.fill", android: "palette" },
   passkey: { ios: "person.badge.key.fill", android: "passkey" },
-  paste: { ios: "doc.on.clipboard", android: "content_paste" },
   paths: {
     ios: "point.topleft.down.curvedto.point.bottomright.up",
     android: "route",
