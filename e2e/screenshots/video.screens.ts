@@ -9,7 +9,7 @@ import {
   openAddVideo,
   pasteVideoLink,
   playVideo,
-  publishGrid,
+  publishGridAs,
   tapAlong,
 } from "../support/video";
 import { captureScreen, captureTutorial } from "./capture";
@@ -43,9 +43,16 @@ test("add video", async ({ page, context }) => {
 test("community grids", async ({ page }) => {
   const videoId = createVideoId();
   const user = await createUser();
-  const { grid } = await publishGrid(videoId, "marisol", { bpm: 126 });
-  await publishGrid(videoId, "diego", { phraseStarts: [0, 16, 80, 200, 300] });
-  await publishGrid(videoId, "nuria", { bpm: 125 });
+  // The guide shows this screen, so the handles have no random suffix.
+  const publishAs = (handle, overrides) =>
+    publishGridAs(
+      { handle, email: `${handle}@example.com` },
+      videoId,
+      overrides,
+    );
+  const { grid } = await publishAs("footwork_lab", { bpm: 126 });
+  await publishAs("on2_basics", { phraseStarts: [0, 16, 80, 200, 300] });
+  await publishAs("rueda_club", { bpm: 125 });
   await callApi("POST", `/grids/${grid.id}/use`, user);
   await seedSession(page, user);
   await pasteVideoLink(page, videoId);

@@ -27,7 +27,11 @@ export async function pasteVideoLink(page, videoId) {
 
 /** Creates a user who has shared an even grid for the video, and returns both. */
 export async function publishGrid(videoId, name, overrides = {}) {
-  const author = await createUser(createIdentity(name));
+  return publishGridAs(createIdentity(name), videoId, overrides);
+}
+
+export async function publishGridAs(identity, videoId, overrides) {
+  const author = await createUser(identity);
   const grid = await callApi("POST", "/grids", {
     token: author.token,
     body: {
