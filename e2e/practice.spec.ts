@@ -96,7 +96,9 @@ test("tapping along to the click sets the headphone delay", async ({
   await getButton(page, "Measure by tapping").click();
   await expect(getButton(page, "Use this delay")).toBeDisabled();
   await expect(async () => {
-    await getButton(page, "Tap on every click").click({ delay: TAP_DURATION_MS });
+    await getButton(page, "Tap on every click").click({
+      delay: TAP_DURATION_MS,
+    });
     expect(await getButton(page, "Use this delay").isEnabled()).toBe(true);
   }).toPass({ intervals: [CLICK_INTERVAL_MS] });
 

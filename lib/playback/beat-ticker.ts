@@ -22,7 +22,11 @@ export function startBeatTicker(
     if (!grid) return store.set(beatIndexAtom, -1);
 
     const clock = store.get(clockAtom);
-    const timeMs = getHeardTimeMs(clock, Date.now(), RENDER_LEAD_MS * clock.rate);
+    const timeMs = getHeardTimeMs(
+      clock,
+      Date.now(),
+      RENDER_LEAD_MS * clock.rate,
+    );
     const beatIndex = getBeatIndexAt(grid, timeMs);
     store.set(beatIndexAtom, beatIndex);
 
