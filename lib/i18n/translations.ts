@@ -1,6 +1,6 @@
 import type { Language } from "./languages";
 
-/* eslint-disable @typescript-eslint/no-require-imports -- start-up evaluates only the chosen language */
+/** Start-up evaluates only the chosen language. */
 const LOADERS: Record<Language, () => object> = {
   en: () => require("./locales/en.json"),
   es: () => require("./locales/es.json"),
@@ -13,7 +13,6 @@ const LOADERS: Record<Language, () => object> = {
   ja: () => require("./locales/ja.json"),
   "zh-Hans": () => require("./locales/zh-Hans.json"),
 };
-/* eslint-enable @typescript-eslint/no-require-imports */
 
 export function loadTranslation(language: Language): object {
   return LOADERS[language]();
