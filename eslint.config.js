@@ -45,6 +45,15 @@ module.exports = defineConfig([
       "import/no-restricted-paths": ["error", { zones: IMPORT_ZONES }],
       "@typescript-eslint/explicit-module-boundary-types": "error",
       "@typescript-eslint/no-explicit-any": "error",
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > Literal[value=" "]',
+          message:
+            "A space outside <Text> is an error on a phone, though a browser ignores it.",
+        },
+      ],
     },
   },
   {

@@ -61,7 +61,7 @@ export function UsageRow(): ReactNode {
           used={analysesUsed}
           limit={FREE_ANALYSIS_LIMIT}
         />
-      </View>{" "}
+      </View>
       <Button
         label={t("plan.goPro")}
         variant="accent"
@@ -128,14 +128,22 @@ const useStyles = createThemedStyles(({ colors }) =>
       paddingVertical: spacing.xs,
     },
     barsBesideButton: { flex: 1 },
-    bar: { flexGrow: 1, gap: 6 },
+    bar: { flexGrow: 1, paddingBottom: spacing.md },
     labels: {
       flexDirection: "row",
       justifyContent: "space-between",
       gap: spacing.xs,
     },
     value: { fontFamily: fonts.extraBold },
-    segments: { flexDirection: "row", gap: spacing.xxs },
+    // Out of the flow: on a phone, growing segments would make each bar claim a whole line.
+    segments: {
+      position: "absolute",
+      left: 0,
+      right: 0,
+      bottom: 0,
+      flexDirection: "row",
+      gap: spacing.xxs,
+    },
     segment: {
       flex: 1,
       height: 6,

@@ -32,7 +32,7 @@ export function UncertainCountHint(): ReactNode {
             onPress: () => setIsUncertain(false),
           }}
         />
-      </LimitedTextScale>{" "}
+      </LimitedTextScale>
     </View>
   );
 }

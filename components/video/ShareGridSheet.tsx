@@ -80,7 +80,6 @@ function ShareForm({
       overline={song.title}
       footer={
         <LimitedTextScale>
-          {" "}
           <ShareNotice
             error={error}
             otherHandle={otherHandle}

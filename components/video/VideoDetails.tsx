@@ -99,7 +99,7 @@ export function VideoDetails({
             />
           )}
         </LimitedTextScale>
-      </View>{" "}
+      </View>
     </>
   );
 }

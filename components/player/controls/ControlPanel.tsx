@@ -17,7 +17,7 @@ export function ControlPanel({ children }: { children: ReactNode }): ReactNode {
     <View
       style={[styles.panel, { gap, paddingTop: gap * 1.5 - 1, paddingBottom }]}
     >
-      <LimitedTextScale>{children}</LimitedTextScale>{" "}
+      <LimitedTextScale>{children}</LimitedTextScale>
     </View>
   );
 }
