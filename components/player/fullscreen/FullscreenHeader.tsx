@@ -40,7 +40,7 @@ export const FullscreenHeader = memo(function FullscreenHeader({
           {song.title}
         </Text>
         <Text variant="caption" isCompact style={textStyle}>
-          {loopDescription ?? formatBpm(song.gridSummary.bpm)} ·
+          {loopDescription ?? formatBpm(song.gridSummary.bpm)} ·{" "}
           {formatSpeed(speed)}
         </Text>
       </View>
