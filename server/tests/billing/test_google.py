@@ -45,14 +45,14 @@ def subscriber(client, user, play):
     ],
 )
 def test_notification_applies_the_play_state(
-    client, subscriber, play, notify, store_state, expiry_day, expected_state
+    client, subscriber, play, send_notification, store_state, expiry_day, expected_state
 ):
     play.set_subscription(TOKEN, store_state, expiry_day)
     assert send_notification(**create_event()).status_code == 204
     assert get_entitlement(client, subscriber)["state"] == expected_state
 
 
-def test_late_notification_cannot_restore_an_old_state(client, subscriber, play, notify):
+def test_late_notification_cannot_restore_an_old_state(client, subscriber, play, send_notification):
     play.set_subscription(TOKEN, "EXPIRED", -1)
     send_notification(voidedPurchaseNotification={"purchaseToken": TOKEN})
     send_notification(**create_event())
@@ -89,7 +89,9 @@ def test_only_a_new_purchase_is_acknowledged(client, subscriber, play):
     assert play.acknowledged_tokens == ["new"]
 
 
-def test_plan_change_moves_to_the_owner_and_retires_the_old_token(client, subscriber, play, notify):
+def test_plan_change_moves_to_the_owner_and_retires_the_old_token(
+    client, subscriber, play, send_notification
+):
     play.set_subscription("new", "ACTIVE", 5, "app.conteo.pro.annual", linkedPurchaseToken=TOKEN)
     send_notification(**create_event("new"))
     assert get_entitlement(client, subscriber)["product"] == "annual"
@@ -108,17 +110,17 @@ def test_play_outage_is_reported_as_temporary(client, subscriber, play):
     assert get_entitlement(client, subscriber)["state"] == "active"
 
 
-def test_play_outage_makes_pubsub_redeliver(play, notify):
+def test_play_outage_makes_pubsub_redeliver(play, send_notification):
     play.failure_status = 503
     assert send_notification(**create_event()).status_code == 503
 
 
 @pytest.mark.parametrize("event", [{"testNotification": {}}, create_event("unknown")])
-def test_notification_that_cannot_apply_is_acknowledged(notify, event):
+def test_notification_that_cannot_apply_is_acknowledged(send_notification, event):
     assert send_notification(**event).status_code == 204
 
 
-def test_notification_about_another_app_is_ignored(client, subscriber, play, notify):
+def test_notification_about_another_app_is_ignored(client, subscriber, play, send_notification):
     play.set_subscription(TOKEN, "EXPIRED", -1)
     send_notification("com.example.other", **create_event())
     assert get_entitlement(client, subscriber)["state"] == "active"
